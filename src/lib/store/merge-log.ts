@@ -1,0 +1,148 @@
+import type { Log } from '../model/log';
+import type { LogRecord } from '../model/record';
+import type { ShotString } from '../model/shot-string';
+import { commitLogChange } from './commit-log-change';
+import { applyLogChange, type LogState } from './log-reducer';
+import { isShotStringVisible, selectRecordingShotString } from './log-selectors';
+import { editRecord } from './records';
+import { resolveConflicts, sortByLastEdit } from './resolve-conflicts';
+import type { AppThunk } from './types';
+
+export interface MergeCounts {
+  addedCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  /** Records that are deleted, or whose gun or sweep is. */
+  skippedCount: number;
+}
+
+export type MergeResult = Record<keyof Log, MergeCounts>;
+
+/** Keys records by id. Where an id repeats, the newest copy wins. */
+function indexById<Type extends LogRecord>(records: Type[]): Record<string, Type> {
+  const oldestFirst = [...records].sort((first, second) => first.updatedAt - second.updatedAt);
+  return Object.fromEntries(oldestFirst.map((record) => [record.id, record]));
+}
+
+function mergeCollection<Type extends LogRecord>(
+  local: Record<string, Type>,
+  incoming: Record<string, Type>,
+  isAccepted: (record: Type) => boolean,
+): { winners: Type[]; counts: MergeCounts } {
+  const records = Object.values(incoming);
+  const accepted = records.filter(isAccepted);
+  const winners = accepted.filter(({ id, updatedAt }) => updatedAt > (local[id]?.updatedAt ?? -1));
+  const addedCount = winners.filter(({ id }) => !local[id]).length;
+  const counts = {
+    addedCount,
+    updatedCount: winners.length - addedCount,
+    unchangedCount: accepted.length - winners.length,
+    skippedCount: records.length - accepted.length,
+  };
+  return { winners, counts };
+}
+
+/** Keeps what only the local copy has: device fields, additional shots and a running recording. */
+function keepLocalData(incoming: ShotString, local: ShotString | undefined): ShotString {
+  if (!local) return incoming;
+  const shots = incoming.shots.map((shot, offset) => {
+    const localShot = local.shots[offset];
+    const isSameShot =
+      localShot?.source === shot.source && localShot.velocityMps === shot.velocityMps;
+    return isSameShot ? { ...localShot, ...shot } : shot;
+  });
+  const allShots = [...shots, ...local.shots.slice(shots.length)];
+  const changes = { shots: allShots, status: local.status };
+  return editRecord({ ...incoming, shots }, changes, incoming.updatedAt);
+}
+
+function mergeCollections(local: LogState, log: Log): { winners: Log; result: MergeResult } {
+  const incoming = {
+    guns: indexById(log.guns),
+    userProjectiles: indexById(log.userProjectiles),
+    sweeps: indexById(log.sweeps),
+    shotStrings: indexById(log.shotStrings),
+  };
+  // A local parent takes precedence, so one that awaits its purge accepts no new string.
+  const parents = {
+    guns: { ...incoming.guns, ...local.guns },
+    sweeps: { ...incoming.sweeps, ...local.sweeps },
+  };
+  const isPurged = (id: string): boolean =>
+    id in local.tombstones && !local.guns[id] && !local.sweeps[id];
+
+  const shotStrings = mergeCollection(
+    local.shotStrings,
+    incoming.shotStrings,
+    (shotString) =>
+      shotString.shots.length > 0 &&
+      !isPurged(shotString.id) &&
+      !local.shotStrings[shotString.id]?.deletedAt &&
+      isShotStringVisible(parents, shotString),
+  );
+  const requiredIds = new Set(
+    shotStrings.winners.flatMap(({ gunId, sweepStep }) => [gunId, sweepStep?.sweepId]),
+  );
+  const isKept = (id: string): boolean => !isPurged(id) || requiredIds.has(id);
+  const guns = mergeCollection(
+    local.guns,
+    incoming.guns,
+    (gun) => !gun.deletedAt && isKept(gun.id),
+  );
+  const sweeps = mergeCollection(
+    local.sweeps,
+    incoming.sweeps,
+    ({ id, gunId, deletedAt }) =>
+      !deletedAt && !local.sweeps[id]?.deletedAt && isKept(id) && isKept(gunId),
+  );
+  const projectiles = mergeCollection(local.userProjectiles, incoming.userProjectiles, () => true);
+
+  return {
+    winners: {
+      guns: guns.winners,
+      userProjectiles: projectiles.winners,
+      sweeps: sweeps.winners,
+      shotStrings: shotStrings.winners.map((winner) =>
+        keepLocalData(winner, local.shotStrings[winner.id]),
+      ),
+    },
+    result: {
+      guns: guns.counts,
+      userProjectiles: projectiles.counts,
+      sweeps: sweeps.counts,
+      shotStrings: shotStrings.counts,
+    },
+  };
+}
+
+/**
+ * Merges a log file or a restore by id; the newer `updatedAt` wins. A deleted string never returns,
+ * and a deleted gun or sweep returns only with a string that needs it. Follow with `flushWrites`.
+ */
+export function mergeLog(log: Log): AppThunk<MergeResult> {
+  return (dispatch, getState) => {
+    const local = getState().log;
+    const { winners, result } = mergeCollections(local, log);
+
+    const merged = applyLogChange(local, { saved: winners });
+    const recordingId = selectRecordingShotString(getState())?.id;
+    const visible = sortByLastEdit(
+      Object.values(merged.shotStrings).filter((record) => isShotStringVisible(merged, record)),
+    );
+    const { saved, removedIds } = resolveConflicts([
+      ...visible.filter(({ id }) => id === recordingId),
+      ...visible.filter(({ id }) => id !== recordingId),
+    ]);
+    const tombstones = [...winners.guns, ...winners.sweeps]
+      .map(({ id }) => id)
+      .filter((id) => id in local.tombstones);
+
+    dispatch(
+      commitLogChange({
+        saved: { ...winners, ...saved },
+        removedIds: { ...removedIds, tombstones },
+      }),
+    );
+    return result;
+  };
+}
