@@ -6,11 +6,9 @@ const MAX_ID_LENGTH = 200;
 const MAX_SHOTS_PER_STRING = 1000;
 
 /** PostgreSQL text cannot represent NUL or an unpaired surrogate. */
-export const textSchema = z
-  .string()
-  .refine((text) => !text.includes('\0') && text.isWellFormed(), {
-    error: 'Text must not contain NUL or an unpaired surrogate',
-  });
+export const textSchema = z.string().refine((text) => !text.includes('\0') && text.isWellFormed(), {
+  error: 'Text must not contain NUL or an unpaired surrogate',
+});
 
 export const labelSchema = textSchema.min(1).max(MAX_LABEL_LENGTH);
 export const catalogueIdSchema = textSchema.min(1).max(MAX_ID_LENGTH);
