@@ -17,17 +17,23 @@ export function findLikelyMisreadIndexes(shots: readonly ShotSample[]): number[]
   return includedShots
     .filter(
       ({ velocityMps }, offset) =>
-        doNeighboursAgree(velocitiesMps, offset) &&
+        isIsolated(velocityMps, velocitiesMps[offset - 1], velocitiesMps[offset + 1]) &&
         exceedsFraction(velocityMps, getReferenceMps(velocitiesMps, offset), MIN_MISREAD_DEVIATION),
     )
     .map((shot) => shot.index);
 }
 
-function doNeighboursAgree(velocitiesMps: readonly number[], offset: number): boolean {
-  const previousMps = velocitiesMps[offset - 1];
-  const nextMps = velocitiesMps[offset + 1];
+/**
+ * Whether the shots directly before and after agree with each other, but not both with this one.
+ * Without the second test, two outliers nearby would shift the median and implicate a good shot.
+ */
+function isIsolated(velocityMps: number, previousMps?: number, nextMps?: number): boolean {
   if (previousMps === undefined || nextMps === undefined) return false;
-  return !exceedsFraction(nextMps, previousMps, MAX_NEIGHBOUR_DIFFERENCE);
+  const differ = (a: number, b: number): boolean => exceedsFraction(a, b, MAX_NEIGHBOUR_DIFFERENCE);
+  return (
+    !differ(nextMps, previousMps) &&
+    (differ(velocityMps, previousMps) || differ(velocityMps, nextMps))
+  );
 }
 
 /** The median of two shots on each side, or of more on one side near an end of the string. */

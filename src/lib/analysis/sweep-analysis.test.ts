@@ -107,6 +107,15 @@ describe('analyseSweep', () => {
       expect(costRows[0]?.estimatedShotsPerFill).toBe(50);
     });
 
+    it('prefers the regulator pressure of the step to that of the sweep', () => {
+      const { costRows } = analyseScenario({
+        gun,
+        steps: { 5: { ...steps[5], regulatorPressureBar: 160 } },
+        sweep: { regulatorPressureBar: 100 },
+      });
+      expect(costRows[0]?.estimatedShotsPerFill).toBe(30);
+    });
+
     it('takes the regulator pressure from the setting in a regulator sweep', () => {
       const { costRows } = analyseScenario({ gun, steps, sweep: { parameter: 'regulator' } });
       expect(costRows[0]?.estimatedShotsPerFill).toBeCloseTo((250 - 5) / 3);

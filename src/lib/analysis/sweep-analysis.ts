@@ -97,7 +97,9 @@ export function analyseSweep(
           gun.fillPressureBar,
           sweep.parameter === 'regulator'
             ? settingValue
-            : (sweep.regulatorPressureBar ?? gun.regulatorPressureBar),
+            : (shotString.regulatorPressureBar ??
+                sweep.regulatorPressureBar ??
+                gun.regulatorPressureBar),
         ),
       };
     },
