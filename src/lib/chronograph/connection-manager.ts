@@ -10,7 +10,7 @@ import type { Availability, Connection } from './chronograph-state';
 import { createEmitter } from './emitter';
 import { createSequenceTracker } from './sequence-tracker';
 
-export const RETRY_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 2000;
 
 export interface ConnectionEvents {
   /** Reports every shot once. */

@@ -15,7 +15,7 @@ export interface DeviceDiscovery {
 }
 
 interface DeviceDiscoveryOptions {
-  chronograph: Chronograph;
+  chronograph: Pick<Chronograph, 'scanDevices'>;
   onDevicesChange(): void;
   onFailure(failure: ScanFailure): void;
 }
