@@ -9,7 +9,7 @@ import {
 } from './e2e/support/servers';
 
 const previewServer = {
-  command: `npx expo serve dev --port ${PREVIEW_PORT}`,
+  command: `npx expo serve dev/dist --port ${PREVIEW_PORT}`,
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: PREVIEW_URL,
 };

@@ -1,3 +1,5 @@
+import { findKnee } from '../src/lib/analysis/knee';
+import { findPlateau } from '../src/lib/analysis/plateau';
 import { MAX_LABEL_LENGTH } from '../src/lib/model/limits';
 import { logSchema } from '../src/lib/model/log';
 import { createLargeSampleLog, createSampleLog } from './sample-log';
@@ -25,5 +27,30 @@ describe('the large sample log', () => {
 
   it('has a 300-shot string', () => {
     expect(shotStrings.at(-1)?.shots).toHaveLength(300);
+  });
+});
+
+describe('the sample log', () => {
+  const { shotStrings, sweeps } = createSampleLog();
+
+  it.each([
+    ['hammer', 'found'],
+    ['regulator', 'stillRising'],
+  ])('has a %s sweep with the result %s', (parameter, status) => {
+    const sweep = sweeps.find((candidate) => candidate.parameter === parameter)!;
+    const steps = shotStrings
+      .filter(({ sweepStep }) => sweepStep?.sweepId === sweep.id)
+      .map(({ sweepStep, shots }) => ({
+        settingValue: sweepStep!.settingValue,
+        velocitiesMps: shots.map((shot) => shot.velocityMps),
+      }));
+
+    expect(findKnee(steps, sweep.settingOrder).status).toBe(status);
+  });
+
+  it('has a full fill with one exclusion and a drop-off', () => {
+    const { shots } = shotStrings.find(({ label }) => label === 'Full fill, 125 bar')!;
+
+    expect(findPlateau(shots)).toMatchObject({ usableShotCount: 31, dropOffIndex: 33 });
   });
 });
