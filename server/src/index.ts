@@ -15,11 +15,12 @@ const verifyGoogleIdToken = createGoogleIdTokenVerifier(
   config.GOOGLE_CLIENT_IDS,
 );
 
+const terminationSignal = waitForTerminationSignal();
 const app = createApp({ database, verifyGoogleIdToken, logger, config });
 const server = await startServer(app, config.HOST, config.PORT);
 logger.info({ host: config.HOST, port: server.port }, 'Listening');
 
-const signal = await waitForTerminationSignal();
+const signal = await terminationSignal;
 logger.info({ signal }, 'Shutting down');
 await server.stop();
 await database.destroy();

@@ -25,11 +25,11 @@ export async function createSession(
   const expiresAt = Date.now() + lifetimeDays * MS_PER_DAY;
   return database.transaction(async (transaction) => {
     // ignore() would return no row for an existing user.
-    const [user]: [{ id: string }] = await transaction('users')
+    const [user] = (await transaction('users')
       .insert({ google_subject: googleSubject })
       .onConflict('google_subject')
       .merge()
-      .returning('id');
+      .returning('id')) as [{ id: string }];
     await transaction('sessions').insert({
       token_hash: hashToken(sessionToken),
       user_id: user.id,

@@ -1,0 +1,136 @@
+import { createHash, randomUUID } from 'node:crypto';
+import supertest from 'supertest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { saveStringUpload } from '../src/backup/string-queries.js';
+import { saveContribution } from '../src/community/queries.js';
+import { buildContribution, buildFullUpload } from './builders.js';
+import { readAllRows, setUpTestDatabase } from './test-database.js';
+import { expectError, postIdToken, signIn, startTestServer } from './test-server.js';
+
+const MS_PER_DAY = 86_400_000;
+
+const testDatabase = await setUpTestDatabase();
+const { database } = testDatabase;
+let serverUrl: string;
+
+beforeEach(async () => {
+  serverUrl = await startTestServer(testDatabase);
+});
+
+async function expireAllSessions(): Promise<void> {
+  await database('sessions').update({ expires_at: new Date(0) });
+}
+
+describe('sign-in', () => {
+  it('refuses an ID token that the verifier rejects', async () => {
+    expectError(await postIdToken(serverUrl, 'invalid'), 401, 'invalid_id_token');
+  });
+
+  it('identifies one user when an account signs in twice concurrently', async () => {
+    const [first, second] = await Promise.all([signIn(serverUrl), signIn(serverUrl)]);
+
+    expect(second.userId).toBe(first.userId);
+  });
+
+  it('stores only the hash of the session token', async () => {
+    const { sessionToken, userId, expiresAt } = await signIn(serverUrl);
+
+    expect(await database('sessions')).toEqual([
+      {
+        token_hash: createHash('sha256').update(sessionToken).digest(),
+        user_id: userId,
+        expires_at: new Date(expiresAt),
+      },
+    ]);
+  });
+
+  it('sets the expiry from SESSION_LIFETIME_DAYS', async () => {
+    const client = await signIn(
+      await startTestServer(testDatabase, { SESSION_LIFETIME_DAYS: '7' }),
+    );
+
+    expect(Math.round((client.expiresAt - Date.now()) / MS_PER_DAY)).toBe(7);
+  });
+
+  it('deletes expired sessions', async () => {
+    await signIn(serverUrl, 'first');
+    await expireAllSessions();
+    const { userId } = await signIn(serverUrl, 'second');
+
+    expect(await database('sessions').pluck('user_id')).toEqual([userId]);
+  });
+});
+
+describe('a session', () => {
+  it.each([
+    ['put', '/strings/1'],
+    ['delete', '/strings/1'],
+    ['get', '/backup'],
+    ['post', '/community/contributions'],
+    ['delete', '/community/contributions/1'],
+    ['get', '/community/projectiles/1'],
+    ['delete', '/auth/session'],
+    ['delete', '/account'],
+  ] as const)('is required for %s %s', async (method, path) => {
+    expectError(await supertest(serverUrl)[method](path), 401, 'invalid_session');
+  });
+
+  it('is refused after its expiry', async () => {
+    const client = await signIn(serverUrl);
+    await expireAllSessions();
+
+    expectError(await client.agent.get('/backup'), 401, 'invalid_session');
+  });
+
+  it('is refused after sign-out', async () => {
+    const client = await signIn(serverUrl);
+    await client.agent.delete('/auth/session').expect(204);
+
+    expectError(await client.agent.get('/backup'), 401, 'invalid_session');
+  });
+
+  it("survives the sign-out of the user's other phone", async () => {
+    const firstPhone = await signIn(serverUrl);
+    const secondPhone = await signIn(serverUrl);
+    await firstPhone.agent.delete('/auth/session').expect(204);
+
+    await secondPhone.agent.get('/backup').expect(200);
+  });
+
+  it('is accepted by another instance on the same database', async () => {
+    const { sessionToken } = await signIn(serverUrl);
+    const otherInstance = supertest(await startTestServer(testDatabase));
+
+    await otherInstance.get('/backup').auth(sessionToken, { type: 'bearer' }).expect(200);
+  });
+});
+
+describe('account deletion', () => {
+  it('leaves no row in any table', async () => {
+    const client = await signIn(serverUrl);
+    await client.putString(buildFullUpload()).expect(204);
+    await client.postContribution(buildContribution()).expect(204);
+    await client.deleteString(randomUUID()).expect(204);
+    await client.agent.delete('/account').expect(204);
+
+    expect(await readAllRows(database)).toEqual({});
+  });
+
+  it("revokes the session of the user's other phone", async () => {
+    const firstPhone = await signIn(serverUrl);
+    const secondPhone = await signIn(serverUrl);
+    await firstPhone.agent.delete('/account').expect(204);
+
+    expectError(await secondPhone.agent.get('/backup'), 401, 'invalid_session');
+  });
+
+  it.each([
+    ['an upload', (userId: string) => saveStringUpload(database, userId, buildFullUpload())],
+    ['a contribution', (userId: string) => saveContribution(database, userId, buildContribution())],
+  ])('fails %s that was authenticated before it', async (_name, saveForUser) => {
+    const client = await signIn(serverUrl);
+    await client.agent.delete('/account').expect(204);
+
+    await expect(saveForUser(client.userId)).rejects.toMatchObject({ code: 'invalid_session' });
+  });
+});
