@@ -13,8 +13,8 @@ export type RemoteControls = Remote<Controls>;
 function callControl(page: Page, group: string, method: string, args: unknown[]): Promise<unknown> {
   return page.evaluate(
     (call) => {
-      const controls = Reflect.get(globalThis, 'kneepointControls');
-      return controls[call.group][call.method](...call.args);
+      const controlGroup = Reflect.get(globalThis.kneepointControls, call.group);
+      return controlGroup[call.method](...call.args);
     },
     { group, method, args },
   );

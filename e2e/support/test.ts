@@ -48,6 +48,7 @@ export const test = baseTest.extend<AppFixtures>({
 
   t: ({ locale }, provide) => provide(createI18n(findDeviceLanguage([locale ?? 'en'])).t),
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   apiUrl: ({}, provide) => {
     if (!isApiServerAvailable) {
       throw new Error('This flow needs the API server. Set DATABASE_URL to a running PostgreSQL.');
