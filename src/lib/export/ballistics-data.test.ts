@@ -1,0 +1,24 @@
+import { buildShots, buildShotString } from '../../../test/builders';
+import { getBallisticsData } from './ballistics-data';
+
+describe('getBallisticsData', () => {
+  it('ignores excluded shots', () => {
+    const shotString = buildShotString({ shots: buildShots([280, 282, 281, 279, 283], [5]) });
+    expect(getBallisticsData(shotString, 'whole')).toMatchObject({
+      shotCount: 4,
+      muzzleVelocityMps: 280.5,
+    });
+  });
+
+  it('ignores the shots after the drop-off in the plateau scope', () => {
+    const shotString = buildShotString({ shots: buildShots([280, 282, 281, 279, 283, 260, 250]) });
+    expect(getBallisticsData(shotString, 'plateau')).toMatchObject({
+      shotCount: 5,
+      muzzleVelocityMps: 281,
+    });
+  });
+
+  it('returns null for the plateau of a string without one', () => {
+    expect(getBallisticsData(buildShotString({ shots: buildShots([280]) }), 'plateau')).toBeNull();
+  });
+});

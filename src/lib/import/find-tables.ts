@@ -1,0 +1,100 @@
+import { DELIMITERS, splitRows, type Row } from './split-rows';
+import { inferLayout, isDescriptionRow, parseHeader, type TableLayout } from './table-layout';
+import { parseVelocityNumber } from './velocity-number';
+import { extractUnits, parseUnitCell, type StatedUnit } from './velocity-unit';
+
+/** The first table has to start within this many lines and characters. */
+const SAMPLE_LINE_COUNT = 200;
+const SAMPLE_LENGTH = 50_000;
+
+export interface Table {
+  layout: TableLayout;
+  /** Every row up to the next header, including summary rows. */
+  rows: Row[];
+}
+
+export interface TableFile {
+  delimiter: string;
+  tables: Table[];
+  /** The units in statistics rows and in rows such as `Units velocity;fps`. */
+  describedUnits: StatedUnit[];
+}
+
+function hasVelocity({ velocityColumn }: TableLayout, row: Row): boolean {
+  const cell = row[velocityColumn] ?? '';
+  return (
+    parseVelocityNumber(cell) !== null ||
+    parseVelocityNumber(extractUnits(cell).remainder.trim()) !== null
+  );
+}
+
+function splitAtHeaders(rows: Row[]): Table[] {
+  const tables: Table[] = [];
+  for (const row of rows) {
+    const table = tables.at(-1);
+    if (table && hasVelocity(table.layout, row)) {
+      table.rows.push(row);
+      continue;
+    }
+    const layout = parseHeader(row);
+    const unitBelowHeader =
+      table?.rows.length === 0 && parseUnitCell(row[table.layout.velocityColumn] ?? '');
+    if (table && unitBelowHeader && layout?.shotNumberColumn === undefined) {
+      table.layout.units.push(unitBelowHeader);
+    } else if (layout) {
+      tables.push({ layout, rows: [] });
+    } else {
+      table?.rows.push(row);
+    }
+  }
+  return tables.filter((table) => table.rows.some((row) => hasVelocity(table.layout, row)));
+}
+
+function findTableWithoutHeader(rows: Row[]): Table[] {
+  for (const [offset, row] of rows.entries()) {
+    const layout = inferLayout(row);
+    if (layout && hasVelocity(layout, row)) {
+      // Earlier rows of the same shape are shots too, such as an unread first shot.
+      const firstOffset = rows.findIndex(
+        (other) =>
+          other[layout.velocityColumn + 1] === row[layout.velocityColumn + 1] &&
+          /\d/.test(other[0] ?? ''),
+      );
+      return [{ layout, rows: rows.slice(Math.min(offset, firstOffset)) }];
+    }
+  }
+  return [];
+}
+
+/** A line such as `Gun,Speed` can pass for a header, but it has no shot numbers and few columns. */
+function rankTable({ layout }: Table): number {
+  return layout.shotNumberColumn === undefined ? layout.columnCount : Number.MAX_SAFE_INTEGER;
+}
+
+function findBestTables(rows: Row[]): Table[] {
+  const tables = splitAtHeaders(rows);
+  if (tables.length === 0) return findTableWithoutHeader(rows);
+  const bestRank = tables.reduce((rank, table) => Math.max(rank, rankTable(table)), 0);
+  return tables.filter((table) => rankTable(table) === bestRank);
+}
+
+function findDelimiter(text: string): string | null {
+  const sample = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINE_COUNT).join('\n');
+  let best = { delimiter: null as string | null, rank: 0 };
+  for (const delimiter of DELIMITERS.filter((candidate) => sample.includes(candidate))) {
+    const [table] = findBestTables(splitRows(sample, delimiter));
+    if (table && rankTable(table) > best.rank) best = { delimiter, rank: rankTable(table) };
+  }
+  return best.delimiter;
+}
+
+/** Returns null when no delimiter yields a table with a velocity column. */
+export function findTables(text: string): TableFile | null {
+  const delimiter = findDelimiter(text);
+  if (delimiter === null) return null;
+  const rows = splitRows(text, delimiter);
+  const describedUnits = rows
+    .filter((row) => !/^\d/.test(row[0] ?? '') && isDescriptionRow(row))
+    .flatMap((row) => extractUnits(row.join(' ')).units);
+  return { delimiter, tables: findBestTables(rows), describedUnits };
+}
