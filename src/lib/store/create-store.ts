@@ -11,20 +11,21 @@ import type { AppStore, StoreDependencies, ThunkExtra } from './types';
 
 /** The store is empty, and refuses edits to the log, until `loadStorage` has succeeded. */
 export function createStore(dependencies: StoreDependencies): AppStore {
-  const writeQueue = createWriteQueue(dependencies.keyValueStorage, (status): unknown =>
+  const writeQueue = createWriteQueue(dependencies.keyValueStorage, (status) =>
     store.dispatch(writeStatusChanged(status)),
   );
-  const slicePersistence = createSlicePersistence(writeQueue, (): AppStore => store);
+  const slicePersistence = createSlicePersistence(writeQueue, () => store);
   const extraArgument: ThunkExtra = { ...dependencies, writeQueue, slicePersistence };
 
-  const store = configureStore({
-    reducer: {
-      log: reduceLog,
-      settings: slicePersistence.persistSlice('settings', settingsSlice.reducer),
-      pairedDevices: slicePersistence.persistSlice('pairedDevices', pairedDevicesSlice.reducer),
-      storage: storageSlice.reducer,
-      recording: recordingSlice.reducer,
-    },
+  const reducer = {
+    log: reduceLog,
+    settings: slicePersistence.persistSlice('settings', settingsSlice.reducer),
+    pairedDevices: slicePersistence.persistSlice('pairedDevices', pairedDevicesSlice.reducer),
+    storage: storageSlice.reducer,
+    recording: recordingSlice.reducer,
+  };
+  const store: AppStore = configureStore({
+    reducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument },

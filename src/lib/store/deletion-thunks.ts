@@ -1,5 +1,4 @@
 import type { LogRecord } from '../model/record';
-import type { ShotString } from '../model/shot-string';
 import type { Tombstone } from '../model/tombstone';
 import { commitLogChange } from './commit-log-change';
 import { applyLogChange, type LogChange, type LogState } from './log-reducer';

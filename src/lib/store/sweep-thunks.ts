@@ -136,7 +136,7 @@ export function updateSweepStep(
         return { status: 'repeatedSetting', existingStepId: existingStep.id };
       }
     }
-    const edited = editRecord(step, changes, getCurrentTimeMs());
+    const edited = editRecord<ShotString>(step, changes, getCurrentTimeMs());
     dispatch(commitLogChange({ saved: { shotStrings: [edited] } }));
     return { status: 'updated' };
   };
@@ -164,7 +164,9 @@ export function updateSweep(sweepId: string, details: Partial<SweepDetails>): Ap
     const steps = Object.values(log.shotStrings)
       .filter(isSweepStep)
       .filter(({ sweepStep }) => sweepStep.sweepId === sweepId)
-      .map((step) => editRecord(step, getStepFields(sweep, step.sweepStep.settingValue), nowMs));
+      .map((step) =>
+        editRecord<ShotString>(step, getStepFields(sweep, step.sweepStep.settingValue), nowMs),
+      );
     dispatch(commitLogChange({ saved: { sweeps: [sweep], shotStrings: steps } }));
   };
 }
