@@ -17,7 +17,7 @@ const esModulePackages = [
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/jest-setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')}))`],
   testTimeout: 60_000,
 };

@@ -1,3 +1,4 @@
+import type { BluetoothAccess, Chronograph } from './chronograph/chronograph';
 import type { Language } from './model/settings';
 
 export type Unsubscribe = () => void;
@@ -85,6 +86,8 @@ export interface CloudDependencies {
 
 /** Everything outside the JavaScript process. An entry point builds it and passes it to the app. */
 export interface Dependencies {
+  chronograph: Chronograph;
+  bluetoothAccess: BluetoothAccess;
   keyValueStorage: KeyValueStorage;
   appLifecycle: AppLifecycle;
   haptics: Haptics;

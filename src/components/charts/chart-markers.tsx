@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { G, Line } from 'react-native-svg';
+import type { Plot } from '../../lib/charts/plot';
+import { findEnergyLimitY } from '../../lib/charts/shot-chart-geometry';
+import type { ColorToken } from '../../lib/theme/palette';
+import { useAppTheme } from '../hooks/use-app-theme';
+import { useLocalization } from '../hooks/use-localization';
+import { ChartLabel } from './chart-label';
+
+interface VerticalMarkerProps {
+  plot: Plot;
+  x: number;
+  color: ColorToken;
+  label: string;
+  labelEdge?: 'top' | 'bottom';
+}
+
+/** A dashed vertical line, labelled on whichever side has more room. */
+export function VerticalMarker({
+  plot,
+  x,
+  color,
+  label,
+  labelEdge = 'bottom',
+}: VerticalMarkerProps): ReactElement {
+  const { colors } = useAppTheme();
+  const isLabelLeft = x > (plot.left + plot.right) / 2;
+  return (
+    <G>
+      <Line x1={x} x2={x} y1={0} y2={plot.bottom} stroke={colors[color]} strokeDasharray="4 3" />
+      <ChartLabel
+        x={isLabelLeft ? x - 6 : x + 6}
+        y={labelEdge === 'top' ? plot.top + 2 : plot.bottom - 4}
+        anchor={isLabelLeft ? 'end' : 'start'}
+        color={color}
+        text={label}
+      />
+    </G>
+  );
+}
+
+interface EnergyLimitLineProps {
+  plot: Plot;
+  energyLimitJoules: number;
+  weightGr: number;
+}
+
+export function EnergyLimitLine({
+  plot,
+  energyLimitJoules,
+  weightGr,
+}: EnergyLimitLineProps): ReactElement | null {
+  const { colors } = useAppTheme();
+  const { t, formatters } = useLocalization();
+  const y = findEnergyLimitY(plot, energyLimitJoules, weightGr);
+  if (y === null) return null;
+  const limit = formatters.formatQuantity('energyLimit', energyLimitJoules);
+  return (
+    <G>
+      <Line
+        x1={plot.left}
+        x2={plot.right}
+        y1={y}
+        y2={y}
+        stroke={colors.tertiary}
+        strokeDasharray="8 3"
+      />
+      <ChartLabel
+        x={plot.left + 4}
+        y={y < plot.top + 12 ? y + 14 : y - 5}
+        anchor="start"
+        color="tertiary"
+        text={t('energyLimit.chartLabel', { limit })}
+      />
+    </G>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** True until the system setting is known, so that nothing moves against the user's wish. */
+export function useReducedMotion(): boolean {
+  const [isReduced, setIsReduced] = useState(true);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
+      if (!isEnabled) setIsReduced(false);
+    });
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}

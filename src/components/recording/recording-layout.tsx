@@ -1,0 +1,95 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
+import type { Gun } from '../../lib/model/gun';
+import type { ShotString } from '../../lib/model/shot-string';
+import { selectLastPairedDevice } from '../../lib/store/paired-devices-slice';
+import { useLocalization } from '../hooks/use-localization';
+import { useServices } from '../hooks/use-services';
+import { ShotList } from '../shots/shot-list';
+import { ShotWarnings } from '../shots/shot-warnings';
+import type { Action } from '../ui/banner';
+import { Button, ButtonRow } from '../ui/button';
+import { Header } from '../ui/header';
+import { Screen } from '../ui/screen';
+import { ChronographChip } from './chronograph-chip';
+import { ConnectionBanner } from './connection-banner';
+import { ManualEntryPanel } from './manual-entry-panel';
+import { NoticeBanners } from './notice-banners';
+import { SpeechToggle } from './speech-toggle';
+import { useRecordingFeedback } from './use-recording-feedback';
+
+interface RecordingLayoutProps {
+  gun: Gun;
+  /** The string or sweep step that receives the shots. */
+  shotString: ShotString;
+  /** Null outside a sweep. */
+  shotsPerStep: number | null;
+  subtitle: string;
+  isKeypadOpen: boolean;
+  onKeypadOpenChange: (isOpen: boolean) => void;
+  mainButton: ReactElement;
+  /** See `ManualEntryPanel`. */
+  keypadIdleAction?: Action;
+  /** The figures and the chart, between the banners and the shot list. */
+  children: ReactNode;
+}
+
+/** What Live string and a live sweep share: the connection, feedback, shot list and keypad. */
+export function RecordingLayout({
+  gun,
+  shotString,
+  shotsPerStep,
+  subtitle,
+  isKeypadOpen,
+  onKeypadOpenChange,
+  mainButton,
+  keypadIdleAction,
+  children,
+}: RecordingLayoutProps): ReactElement {
+  const { t } = useLocalization();
+  const { dependencies, chronographController, store } = useServices();
+  useRecordingFeedback(shotString, gun, shotsPerStep);
+  useFocusEffect(useCallback(() => dependencies.screenLock.keepAwake(), [dependencies]));
+  useEffect(() => {
+    const device = selectLastPairedDevice(store.getState());
+    if (device) void chronographController.resume(device);
+  }, [chronographController, store]);
+
+  return (
+    <Screen
+      header={
+        <Header title={gun.name} subtitle={subtitle}>
+          <SpeechToggle />
+          <ChronographChip detail="battery" />
+        </Header>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="dialpad"
+            label={t('recording.typeShot')}
+            onPress={() => onKeypadOpenChange(true)}
+          />
+          {mainButton}
+        </ButtonRow>
+      }
+      bottomPanel={
+        isKeypadOpen && (
+          <ManualEntryPanel
+            lastShot={shotString.shots.at(-1)}
+            idleAction={keypadIdleAction}
+            onClose={() => onKeypadOpenChange(false)}
+          />
+        )
+      }
+    >
+      <ShotList shotString={shotString} order="newestFirst">
+        <ConnectionBanner />
+        <NoticeBanners />
+        <ShotWarnings shotString={shotString} energyLimitJoules={gun.energyLimitJoules} />
+        {children}
+      </ShotList>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function CatalogueGunScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GunDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const SweepList = (props: { gunId: string }): null => props && null;

@@ -1,0 +1,3 @@
+export function GunEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveSweepScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const CommunityCard = (props: { projectileId: string }): null => props && null;

@@ -1,0 +1,3 @@
+export function ProjectileDetailScreen(): null {
+  return null;
+}

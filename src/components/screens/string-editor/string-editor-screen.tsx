@@ -1,0 +1,3 @@
+export function StringEditorScreen(): null {
+  return null;
+}

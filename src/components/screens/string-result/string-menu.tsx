@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { getShotStringTitle } from '../../../lib/i18n/descriptions';
+import type { ShotString } from '../../../lib/model/shot-string';
+import { deleteShotString } from '../../../lib/store/deletion-thunks';
+import { useAppDispatch } from '../../../lib/store/hooks';
+import { updateShotString } from '../../../lib/store/shot-string-thunks';
+import { RenameSheet } from '../../forms/rename-sheet';
+import { useLocalization } from '../../hooks/use-localization';
+import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
+import { ActionSheet } from '../../ui/action-sheet';
+import { IconButton } from '../../ui/icon-button';
+
+export function StringMenu({ shotString }: { shotString: ShotString }): ReactElement {
+  const navigation = useNavigation();
+  const localization = useLocalization();
+  const { t } = localization;
+  const dispatch = useAppDispatch();
+  const showUndoSnackbar = useUndoSnackbar();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { id, gunId, sweepStep, projectile, hammerSetting, regulatorPressureBar } = shotString;
+
+  function deleteString(): void {
+    navigation.goBack();
+    const message = t(sweepStep ? 'stringResult.stepDeleted' : 'stringResult.deleted');
+    showUndoSnackbar(message, dispatch(deleteShotString(id)));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={getShotStringTitle(localization, shotString)}
+          onClose={closeSheet}
+          actions={[
+            {
+              icon: 'plus',
+              label: t('stringResult.repeat'),
+              onPress: () =>
+                navigation.navigate('StringSetup', {
+                  gunId,
+                  prefill: { projectile, hammerSetting, regulatorPressureBar },
+                }),
+            },
+            sweepStep !== null && {
+              icon: 'chart-bell-curve-cumulative',
+              label: t('stringResult.openSweep'),
+              onPress: () =>
+                navigation.navigate('SweepResult', { sweepId: sweepStep.sweepId }, { pop: true }),
+            },
+            {
+              icon: 'rename-outline',
+              label: t('common.rename'),
+              onPress: () => setOpenSheet('rename'),
+            },
+            {
+              icon: 'pencil-outline',
+              label: t('stringResult.editDetails'),
+              onPress: () => navigation.navigate('StringEditor', { shotStringId: id }),
+            },
+            {
+              icon: 'trash-can-outline',
+              label: t(sweepStep ? 'stringResult.deleteStep' : 'common.delete'),
+              isDestructive: true,
+              onPress: deleteString,
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'rename' && (
+        <RenameSheet
+          label={shotString.label}
+          placeholder={getShotStringTitle(localization, { ...shotString, label: null })}
+          onSave={(label) => dispatch(updateShotString(id, { label }))}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function StringSetupScreen(): null {
+  return null;
+}

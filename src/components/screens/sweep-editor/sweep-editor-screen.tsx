@@ -1,0 +1,3 @@
+export function SweepEditorScreen(): null {
+  return null;
+}

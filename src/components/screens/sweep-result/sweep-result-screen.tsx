@@ -1,0 +1,3 @@
+export function SweepResultScreen(): null {
+  return null;
+}

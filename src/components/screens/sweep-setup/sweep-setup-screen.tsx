@@ -1,0 +1,3 @@
+export function SweepSetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { calculateEnergyJoules } from '../../lib/analysis/energy';
+import { getShotRole } from '../../lib/analysis/shot-role';
+import { analyseShotString } from '../../lib/analysis/shot-string-analysis';
+import type { Shot, ShotString } from '../../lib/model/shot-string';
+import { useAppSelector } from '../../lib/store/hooks';
+import { selectGun } from '../../lib/store/log-selectors';
+import { CARD_GAP } from '../../lib/theme/metrics';
+import { useLocalization } from '../hooks/use-localization';
+import { LIST_CONTENT_STYLE } from '../ui/screen';
+import { Column } from '../ui/stack';
+import { ShotRow } from './shot-row';
+import { ShotSheet } from './shot-sheet';
+import { useToggleExclusion } from './use-toggle-exclusion';
+
+/** A new row at the top must appear in view, not scroll the list to keep the old rows still. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface ShotListProps {
+  shotString: ShotString;
+  order: 'newestFirst' | 'oldestFirst';
+  /** Scrolls with the list, above the first row. */
+  children: ReactNode;
+}
+
+export function ShotList({ shotString, order, children }: ShotListProps): ReactElement {
+  const { formatters } = useLocalization();
+  const toggleExclusion = useToggleExclusion(shotString.id);
+  const energyLimitJoules = useAppSelector(
+    (state) => selectGun(state, shotString.gunId)?.energyLimitJoules ?? null,
+  );
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const selectShot = useCallback((shot: Shot) => setSelectedIndex(shot.index), []);
+  const { shots, projectile } = shotString;
+  const orderedShots = useMemo(
+    () => (order === 'newestFirst' ? [...shots].reverse() : shots),
+    [order, shots],
+  );
+  const { statistics, plateau } = analyseShotString(shotString);
+  const selectedShot = selectedIndex === null ? undefined : shots[selectedIndex - 1];
+
+  function renderShot({ item: shot }: { item: Shot }): ReactElement {
+    const energyJoules = calculateEnergyJoules(shot.velocityMps, projectile.weightGr);
+    const differenceMps = shot.velocityMps - (statistics.meanMps ?? shot.velocityMps);
+    return (
+      <ShotRow
+        shot={shot}
+        role={getShotRole(shot, plateau)}
+        difference={formatters.formatDifference('velocity', differenceMps)}
+        energy={formatters.formatQuantity(
+          energyLimitJoules === null ? 'energy' : 'preciseEnergy',
+          energyJoules,
+        )}
+        isOverLimit={!shot.excluded && energyJoules > (energyLimitJoules ?? Infinity)}
+        onPress={selectShot}
+        onToggleExclusion={toggleExclusion}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={orderedShots}
+        keyExtractor={getShotKey}
+        renderItem={renderShot}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <Column gap={CARD_GAP} style={{ paddingBottom: 4 }}>
+            {children}
+          </Column>
+        }
+      />
+      {selectedShot && (
+        <ShotSheet
+          shotStringId={shotString.id}
+          shot={selectedShot}
+          onClose={() => setSelectedIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function getShotKey(shot: Shot): string {
+  return String(shot.index);
+}

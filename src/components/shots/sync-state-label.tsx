@@ -1,0 +1,1 @@
+export const SyncStateLabel = (props: { shotStringId: string }): null => props && null;

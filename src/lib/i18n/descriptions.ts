@@ -1,0 +1,46 @@
+import type { Projectile } from '../model/projectile';
+import type { ShotString } from '../model/shot-string';
+import type { Localization } from './localization';
+
+type TuneSettings = Pick<ShotString, 'hammerSetting' | 'regulatorPressureBar'>;
+
+const PLAIN_NUMBER_PATTERN = /^-?\d+[.,]\d+$/;
+
+/** Joins the present parts of a subtitle: "5.5 mm · 125 bar". */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "JSB Exact Jumbo Heavy 18.13 gr". */
+export function describeProjectile({ formatters }: Localization, projectile: Projectile): string {
+  const weight = formatters.formatQuantity('mass', projectile.weightGr);
+  return [projectile.maker, projectile.name, weight].filter(Boolean).join(' ');
+}
+
+/** "Hammer 3.5". The setting is free text; a plain number gets the language's decimal mark. */
+export function describeHammerSetting({ t, formatters }: Localization, setting: string): string {
+  return t('tune.hammer', {
+    setting: PLAIN_NUMBER_PATTERN.test(setting)
+      ? setting.replace(/[.,]/, formatters.decimalMark)
+      : setting,
+  });
+}
+
+/** "Hammer 3.5 · 125 bar", or an empty string when neither setting is known. */
+export function describeTune(localization: Localization, tune: TuneSettings): string {
+  const { hammerSetting, regulatorPressureBar } = tune;
+  return joinDetails([
+    hammerSetting !== null && describeHammerSetting(localization, hammerSetting),
+    regulatorPressureBar !== null &&
+      localization.formatters.formatQuantity('pressure', regulatorPressureBar),
+  ]);
+}
+
+/** The string's label, or else its settings, or else the time at which it was started. */
+export function getShotStringTitle(localization: Localization, shotString: ShotString): string {
+  return (
+    shotString.label ||
+    describeTune(localization, shotString) ||
+    localization.formatters.formatDateTime(shotString.createdAt)
+  );
+}
