@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const esModulePackages = [
   'react-native',
   '@react-native',
@@ -18,6 +20,8 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   setupFiles: ['<rootDir>/test/jest-setup.ts'],
+  // The d3 packages ship `.mjs` files, which the preset does not transform.
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')}))`],
   testTimeout: 60_000,
 };
