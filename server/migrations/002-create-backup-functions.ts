@@ -24,11 +24,12 @@ function buildRecordUpsert(table: string, variable: string): string {
   `;
 }
 
-/** One round trip for the most frequent write, where a client-side transaction needs nine. */
+/** Authenticates and stores the most frequent write in one database round trip. */
 const SAVE_STRING_UPLOAD = `
-  CREATE FUNCTION save_string_upload(owner_id uuid, upload jsonb) RETURNS text
+  CREATE FUNCTION save_string_upload(session_token_hash bytea, upload jsonb) RETURNS text
   LANGUAGE plpgsql AS $$
   DECLARE
+    owner_id uuid;
     shot_string jsonb := upload->'shotString';
     gun jsonb := upload->'gun';
     sweep jsonb := nullif(upload->'sweep', 'null');
@@ -39,9 +40,12 @@ const SAVE_STRING_UPLOAD = `
     new_projectile_id text := shot_string->'projectile'->>'id';
     have_references_changed boolean;
   BEGIN
-    PERFORM FROM users WHERE id = owner_id FOR NO KEY UPDATE;
+    SELECT users.id INTO owner_id
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = session_token_hash AND expires_at > now()
+    FOR NO KEY UPDATE OF users;
     IF NOT FOUND THEN
-      RETURN 'user_deleted';
+      RETURN 'invalid_session';
     END IF;
 
     PERFORM FROM string_tombstones WHERE user_id = owner_id AND string_id = new_id;

@@ -3,9 +3,9 @@ import helmet from 'helmet';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 import type { VerifyGoogleIdToken } from './auth/google-id-token.js';
-import { requireSession } from './auth/require-session.js';
+import { requireBearerToken, requireSession } from './auth/middleware.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
-import { createBackupRouter } from './backup/routes.js';
+import { createBackupRouter, createUploadRouter } from './backup/routes.js';
 import { createCommunityRouter } from './community/routes.js';
 import type { ServerConfig } from './config.js';
 import { ApiError } from './contract/errors.js';
@@ -47,6 +47,9 @@ export function createApp({
     response.json({ status: 'ok' });
   });
   app.use(createSignInRouter(database, verifyGoogleIdToken, config));
+
+  app.use(requireBearerToken);
+  app.use(createUploadRouter(database));
 
   app.use(requireSession(database));
   app.use(createBackupRouter(database));

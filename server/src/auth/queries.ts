@@ -7,7 +7,7 @@ const SESSION_TOKEN_BYTES = 32;
 const MS_PER_DAY = 86_400_000;
 
 /** A token has 256 random bits, so its hash needs neither a salt nor stretching. */
-function hashToken(sessionToken: string): Buffer {
+export function hashToken(sessionToken: string): Buffer {
   return createHash('sha256').update(sessionToken).digest();
 }
 
@@ -43,11 +43,11 @@ export async function findSessionUserId(
   database: Knex,
   sessionToken: string,
 ): Promise<string | undefined> {
-  const { rows } = await database.raw<{ rows: { user_id: string }[] }>(
-    'SELECT user_id FROM sessions WHERE token_hash = ? AND expires_at > now()',
-    [hashToken(sessionToken)],
-  );
-  return rows[0]?.user_id;
+  const session = await database('sessions')
+    .where('token_hash', hashToken(sessionToken))
+    .where('expires_at', '>', database.fn.now())
+    .first<{ user_id: string } | undefined>('user_id');
+  return session?.user_id;
 }
 
 export async function deleteSession(database: Knex, sessionToken: string): Promise<void> {

@@ -11,7 +11,8 @@ import { parseInput } from '../http/parse-input.js';
 import { getBackupPage } from './page-query.js';
 import { deleteString, saveStringUpload } from './string-queries.js';
 
-export function createBackupRouter(database: Knex): Router {
+/** Does not need `requireSession`: `saveStringUpload` verifies the session in its own query. */
+export function createUploadRouter(database: Knex): Router {
   const router = Router();
 
   router.put('/strings/:id', createJsonBodyParser(), async (request, response) => {
@@ -21,9 +22,15 @@ export function createBackupRouter(database: Knex): Router {
       const message = `Path id ${id} differs from shotString.id ${upload.shotString.id}`;
       throw new ApiError('id_mismatch', message);
     }
-    await saveStringUpload(database, response.locals.userId, upload);
+    await saveStringUpload(database, response.locals.sessionToken, upload);
     response.status(204).end();
   });
+
+  return router;
+}
+
+export function createBackupRouter(database: Knex): Router {
+  const router = Router();
 
   router.delete('/strings/:id', async (request, response) => {
     const { id } = parseInput(stringParametersSchema, request.params);

@@ -1,23 +1,23 @@
 import type { Knex } from 'knex';
-import { createInvalidSessionError, lockUser } from '../auth/queries.js';
+import { createInvalidSessionError, hashToken, lockUser } from '../auth/queries.js';
 import { deleteContribution } from '../community/queries.js';
 import type { StringUpload } from '../contract/backup.js';
 import { createStringDeletedError, saveTombstone } from './tombstones.js';
 
-type SaveOutcome = 'saved' | 'string_deleted' | 'user_deleted';
+type SaveOutcome = 'saved' | 'string_deleted' | 'invalid_session';
 
-/** The SQL functions called in this module are defined in migrations/. */
+/** Saves the upload for the user of `sessionToken`. migrations/ defines the SQL function. */
 export async function saveStringUpload(
   database: Knex,
-  userId: string,
+  sessionToken: string,
   upload: StringUpload,
 ): Promise<void> {
   const { rows } = await database.raw<{ rows: [{ outcome: SaveOutcome }] }>(
     'SELECT save_string_upload(?, ?) AS outcome',
-    [userId, JSON.stringify(upload)],
+    [hashToken(sessionToken), JSON.stringify(upload)],
   );
   const [{ outcome }] = rows;
-  if (outcome === 'user_deleted') {
+  if (outcome === 'invalid_session') {
     throw createInvalidSessionError();
   }
   if (outcome === 'string_deleted') {
