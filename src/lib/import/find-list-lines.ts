@@ -3,6 +3,7 @@ import { ImportError } from './import-error';
 import { isExtremeLabel, isPlainVelocityLabel, isStatisticLabel, parseLabel } from './label';
 import { isNumberLine } from './split-list-line';
 import { extractUnits, type StatedUnit } from './velocity-unit';
+import { UNREAD_PATTERN } from './vocabulary';
 
 /** Enough for the most shots that a string can hold, each with 30 characters. */
 const MAX_LINE_LENGTH = MAX_SHOTS_PER_STRING * 30;
@@ -41,7 +42,7 @@ function classifyLine(line: string): ListLine {
 
   const isLabelled = isPlainVelocityLabel({ ...label, units }) && /[:=,;\t][ "]*$/.test(labelText);
   const content = isLabelled ? removeLabel(text, labelText) : removeMarkedNumbering(text);
-  const numbers = content.replace(/ - | and /g, ' ');
+  const numbers = UNREAD_PATTERN.test(content.trim()) ? '0' : content.replace(/ - | and /g, ' ');
   if (!isNumberLine(numbers)) return { kind: 'text', text, units };
   if (line.length > MAX_LINE_LENGTH) throw new ImportError('tooManyShots');
   return { kind: 'numbers', text: numbers.trim(), units };

@@ -53,15 +53,7 @@ function splitAtHeaders(rows: Row[]): Table[] {
 function findTableWithoutHeader(rows: Row[]): Table[] {
   for (const [offset, row] of rows.entries()) {
     const layout = inferLayout(row);
-    if (layout && hasVelocity(layout, row)) {
-      // Earlier rows of the same shape are shots too, such as an unread first shot.
-      const firstOffset = rows.findIndex(
-        (other) =>
-          other[layout.velocityColumn + 1] === row[layout.velocityColumn + 1] &&
-          /\d/.test(other[0] ?? ''),
-      );
-      return [{ layout, rows: rows.slice(Math.min(offset, firstOffset)) }];
-    }
+    if (layout) return [{ layout, rows: rows.slice(offset) }];
   }
   return [];
 }

@@ -133,6 +133,10 @@ describe('parseShotFile', () => {
     ['998, 1,002, 1,050.5', 'null: 998 1002 1050.5'],
     ['998\n1 002\n1.050', 'null: 998 1002 1050'],
     ['918fps, 920 FPS', 'fps: 918 920'],
+    ['280,281,282,m/s', 'mps: 280 281 282'],
+    ['2.805E+02\n2.81E+02', 'null: 280.5 281'],
+    ['280\nError\n281', 'null: 280 [0] 281'],
+    ['280\n281\nEnd pressure 230 bar', 'null: 280 281'],
     ['280 282 m/s', 'mps: 280 282'],
     ['V0 (m/s): 280, 282', 'mps: 280 282'],
     ['Shot,1,2\nSpeed (fps),918,920', 'fps: 918 920'],
@@ -166,6 +170,9 @@ describe('parseShotFile', () => {
     ['unreadableRow', '280\n281\n28o'],
     ['unreadableRow', '275 flyer\n280\n281'],
     ['unreadableRow', '280.5.281'],
+    ['unreadableRow', '280\n281\nabout 282'],
+    ['unreadableRow', '２８０\n281'],
+    ['unreadableRow', 'Pellet,fps,Energy\nJSB,900,44\nJSB,about 901,44'],
     ['ambiguousNumber', '280,282'],
     ['ambiguousNumber', '280,5,281,2'],
     ['ambiguousNumber', '3,280\n2,281'],
@@ -188,8 +195,9 @@ describe('parseShotFile', () => {
   it.each([
     ['a table', buildTable(1001)],
     ['a column', '280\n'.repeat(1001)],
+    ['the start of a long file', buildTable(6000)],
     ['one line', '280, '.repeat(1001)],
-  ])('rejects 1,001 shots in %s', (_, text) => {
+  ])('rejects more than 1,000 shots in %s', (_, text) => {
     expect(summariseFile(text)).toBe('tooManyShots');
   });
 

@@ -70,19 +70,25 @@ function isHeaderOfOtherData(line: ListLine | undefined, hasShotNumbers: boolean
   return hasWord(label, OTHER_QUANTITY_WORDS) || (hasShotNumbers && /[,;\t|]\S/.test(line.text));
 }
 
-/** True when skipping a line of text could lose a shot, as with `28o` or `281 flyer`. */
+/** True for `28o`, `281 flyer` and `JSB: 280, 281`, and for `about 280` unless it is a title. */
+function resemblesShot(text: string, medianVelocity: number, isTitle: boolean): boolean {
+  if (/^\W?\p{Nd}[\p{Nd}\w]{1,3}(?:[.,][\p{Nd}\w]+)?\W?$/u.test(text)) return true;
+  const figures: string[] = text.match(/\d+/g) ?? [];
+  const similarFigures = figures.filter((figure) =>
+    isSimilar(Number(figure), medianVelocity, SIMILARITY_TOLERANCE),
+  );
+  const isNote = isTitle || hasWord(parseLabel(text), OTHER_QUANTITY_WORDS);
+  return similarFigures.length > (isNote && !/^\W?\d/.test(text) ? 1 : 0);
+}
+
+/** True when skipping the lines of text could lose a shot. */
 function hasSkippedShot(lines: ListLine[], medianVelocity: number): boolean {
   const kinds = lines.map((line) => line.kind);
   const [firstOffset, lastOffset] = [kinds.indexOf('numbers'), kinds.lastIndexOf('numbers')];
   return lines.some(({ kind, text }, offset) => {
-    if (kind !== 'text' || !/\d/.test(text)) return false;
-    if (offset > firstOffset && offset < lastOffset) return true;
-    if (/^\W?\d\w{1,3}(?:[.,]\w+)?\W?$/.test(text)) return true;
-    const figures: string[] = text.match(/\d+/g) ?? [];
-    const similar = figures.filter((figure) =>
-      isSimilar(Number(figure), medianVelocity, SIMILARITY_TOLERANCE),
-    );
-    return similar.length > (/^\W?\d/.test(text) ? 0 : 1);
+    if (kind !== 'text' || !/\p{Nd}/u.test(text)) return false;
+    const isBetweenShots = offset > firstOffset && offset < lastOffset;
+    return isBetweenShots || resemblesShot(text, medianVelocity, offset < firstOffset);
   });
 }
 

@@ -6,12 +6,9 @@ import type { Row } from './split-rows';
 import type { TableLayout } from './table-layout';
 import { parseVelocityNumber } from './velocity-number';
 import { extractUnits, parseUnitCell, type StatedUnit } from './velocity-unit';
-import { FALSE_WORDS, TRUE_WORDS } from './vocabulary';
+import { FALSE_WORDS, TRUE_WORDS, UNREAD_PATTERN } from './vocabulary';
 
 const SHOT_NUMBER_CELL_PATTERN = /^(?:shot|#|shot #)? ?(\d+)(?:[.,]0*|[a-z):])?$/i;
-/** What a chronograph or a person writes for a shot that was fired but not read. */
-const UNREAD_PATTERN =
-  /^(?:[-–—?x]+|nan|null|#?n\/?a|err(?:or)?(?: ?\d)?|miss(?:ed)?|no read(?:ing)?)$/i;
 const GARMIN_EXCLUDED_DEVIATION = '--';
 
 export interface ShotRow {
@@ -34,30 +31,30 @@ function readShotNumber(row: Row, layout: TableLayout): number | null {
   return match ? Number(match[1]) : null;
 }
 
-/** Returns a predicate that tells the table's shots from its summary and metadata rows. */
-function createShotRowFilter({ layout, rows }: Table): (row: Row) => boolean {
-  if (layout.shotNumberColumn !== undefined) {
-    return (row) => {
-      if (readShotNumber(row, layout) !== null) return true;
-      const hasText = row.some((cell) => /^\p{L}/u.test(cell));
-      // An unlabelled velocity is either an average or a shot that lost its number.
-      if (!hasText && /\d/.test(getCell(row, layout.velocityColumn))) {
-        throw new ImportError('unreadableRow');
-      }
-      return getCell(row, layout.shotNumberColumn) === '' && !isSummaryRow(row, true);
-    };
-  }
-  const hasStatistics = rows.some((row) => hasLabel(row, isStatisticLabel));
-  const startsWithFigure = layout.velocityColumn > 0 && /^\d[\d\s./:,-]*$/.test(rows[0]?.[0] ?? '');
-  return (row) =>
-    !isSummaryRow(row, hasStatistics) && !(startsWithFigure && /^\D+$/.test(row[0] ?? ''));
+function isSummaryLabel(label: Label): boolean {
+  return isStatisticLabel(label) || isExtremeLabel(label);
 }
 
-/** `High` and `Low` label statistics only in a table that has other statistics. */
-function isSummaryRow(row: Row, hasStatistics: boolean): boolean {
-  return (
-    hasStatistics && hasLabel(row, (label) => isStatisticLabel(label) || isExtremeLabel(label))
-  );
+function isShotInNumberedTable(row: Row, layout: TableLayout): boolean {
+  if (readShotNumber(row, layout) !== null) return true;
+  const hasText = row.some((cell) => /^\p{L}/u.test(cell));
+  const hasFigure = /\d/.test(getCell(row, layout.velocityColumn));
+  // A figure without a label is either an average or a shot that lost its number.
+  if (hasFigure && !hasText) throw new ImportError('unreadableRow');
+  return getCell(row, layout.shotNumberColumn) === '' && !hasLabel(row, isSummaryLabel);
+}
+
+/** Returns a predicate that tells the table's shots from its summary and metadata rows. */
+function createShotRowFilter({ layout, rows }: Table): (row: Row) => boolean {
+  if (layout.shotNumberColumn !== undefined) return (row) => isShotInNumberedTable(row, layout);
+
+  // `High` and `Low` label statistics only in a table that has other statistics.
+  const hasStatistics = rows.some((row) => hasLabel(row, isStatisticLabel));
+  // Where shots start with a date or a count, a row that starts with text is metadata.
+  const startsWithFigure = layout.velocityColumn > 0 && /^\d[\d\s./:,-]*$/.test(rows[0]?.[0] ?? '');
+  return (row) =>
+    !(hasStatistics && hasLabel(row, isSummaryLabel)) &&
+    !(startsWithFigure && /^\D+$/.test(row[0] ?? ''));
 }
 
 function readFlag(cell: string): boolean | null {
@@ -85,18 +82,22 @@ function hasSplitNumber(row: Row, { columnCount, velocityColumn }: TableLayout):
   );
 }
 
+/** Returns 0 for a shot that was not read, and null for a row that is not a shot. */
+function readVelocity(text: string, row: Row, isNumbered: boolean): number | null {
+  const velocity = parseVelocityNumber(text);
+  if (velocity !== null || text === '') return velocity;
+  const hasFigure = row.some((cell) => /^\W?\p{Nd}/u.test(cell));
+  if (UNREAD_PATTERN.test(text)) return hasFigure ? 0 : null;
+  if (/\p{Nd}/u.test(text) && (hasFigure || isNumbered)) throw new ImportError('unreadableRow');
+  // MagnetoSpeed's `Min,900,Max,902` has a figure in the shot number column, but starts with text.
+  return isNumbered && /^\d/.test(row[0] ?? '') ? 0 : null;
+}
+
 function readShotRow(row: Row, layout: TableLayout): ShotRow | null {
   const { units, remainder } = extractUnits(getCell(row, layout.velocityColumn));
-  const text = remainder.trim();
   const shotNumber = readShotNumber(row, layout);
-  const isUnread = UNREAD_PATTERN.test(text) && row.some((cell) => /\d/.test(cell));
-  const velocity = isUnread ? 0 : parseVelocityNumber(text);
-  if (velocity === null) {
-    if (/\d/.test(text) && (shotNumber !== null || /^\W?\d/.test(text))) {
-      throw new ImportError('unreadableRow');
-    }
-    return null;
-  }
+  const velocity = readVelocity(remainder.trim(), row, shotNumber !== null);
+  if (velocity === null) return null;
   const unitCell = parseUnitCell(getCell(row, layout.unitColumn ?? layout.velocityColumn + 1));
   return {
     shot: { velocity, excluded: velocity === 0 || isMarkedExcluded(row, layout) },

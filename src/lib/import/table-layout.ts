@@ -1,3 +1,4 @@
+import { PLAUSIBLE_VELOCITY_RANGE_MPS } from '../model/limits';
 import {
   hasWord,
   isExtremeLabel,
@@ -100,6 +101,11 @@ export function inferLayout(row: Row): TableLayout | null {
   const [unitColumn = 0] = unitColumns;
   const velocityColumn = unitColumn - 1;
   // One or two digits may be the fraction of a number with an unquoted decimal comma.
-  if (unitColumns.length !== 1 || !/^\d[\d.,]{2}/.test(row[velocityColumn] ?? '')) return null;
+  const hasVelocity = /^(?:0$|\d[\d.,]{2})/.test(row[velocityColumn] ?? '');
+  // In `280,281,282,m/s` the unit belongs to a list.
+  const isList = row
+    .slice(0, velocityColumn)
+    .some((cell) => (parseVelocityNumber(cell) ?? 0) >= PLAUSIBLE_VELOCITY_RANGE_MPS.min);
+  if (unitColumns.length !== 1 || !hasVelocity || isList) return null;
   return { columnCount, velocityColumn, isAmbiguous: false, units: [], unitColumn };
 }

@@ -44,6 +44,10 @@ export const STRING_NAME_PATTERN = /^(?:shot list|(?:string|series|session) ?(?:
 export const EXCLUDED_PATTERN = /^(?:is )?(?:excluded?|ignored?)$/;
 export const INCLUDED_PATTERN = /^(?:is )?included?$/;
 
+/** What a chronograph, a spreadsheet or a person writes for a shot that was fired but not read. */
+export const UNREAD_PATTERN =
+  /^(?:nan|null|inf(?:inity)?|n\/?a|#[a-z][a-z/0]*[!?]?|err(?:or)?(?: ?\d)?|miss(?:ed)?|no read(?:ing)?)$/i;
+
 export const TRUE_WORDS = createWordSet(`
   1 x y yes true ja wahr kylla tosi sant oui vrai si verdadero vero ano pravda tak prawda`);
 export const FALSE_WORDS = createWordSet(`
