@@ -8,6 +8,7 @@ import { UNREAD_PATTERN } from './vocabulary';
 /** Enough for the most shots that a string can hold, each with 30 characters. */
 const MAX_LINE_LENGTH = MAX_SHOTS_PER_STRING * 30;
 const BULLET_PATTERN = /^(?:[-*–] |•)/;
+const TRAILING_ENERGY_PATTERN = /\s\(?\d{1,3}(?:[.,]\d{1,3})? ?(?:j|joules?|fpe|ft[ ·-]?lbs?)\)?$/i;
 const LEADING_LABEL_PATTERN = /^(?:v0)?\D*/i;
 /** `1. `, `2)`, `#3` or `Shot 4:`, which cannot be part of a velocity. */
 const MARKED_NUMBERING_PATTERN =
@@ -35,7 +36,7 @@ function removeLabel(text: string, labelText: string): string {
 
 function classifyLine(line: string): ListLine {
   const { units, remainder } = extractUnits(line.slice(0, MAX_LINE_LENGTH));
-  const text = remainder.replace(BULLET_PATTERN, '').trim();
+  const text = remainder.replace(BULLET_PATTERN, '').replace(TRAILING_ENERGY_PATTERN, '').trim();
   const labelText = LEADING_LABEL_PATTERN.exec(text)?.[0] ?? '';
   const label = parseLabel(labelText);
   if (isStatisticLabel(label) || isExtremeLabel(label)) return { kind: 'statistic', text, units };

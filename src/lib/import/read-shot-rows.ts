@@ -1,7 +1,7 @@
 import type { Table } from './find-tables';
 import { ImportError } from './import-error';
-import type { ParsedShot } from './parsed-shot-string';
 import { hasWord, isExtremeLabel, isStatisticLabel, parseLabel, type Label } from './label';
+import type { ParsedShot } from './parsed-shot-string';
 import type { Row } from './split-rows';
 import type { TableLayout } from './table-layout';
 import { parseVelocityNumber } from './velocity-number';
@@ -48,13 +48,24 @@ function isShotInNumberedTable(row: Row, layout: TableLayout): boolean {
 function createShotRowFilter({ layout, rows }: Table): (row: Row) => boolean {
   if (layout.shotNumberColumn !== undefined) return (row) => isShotInNumberedTable(row, layout);
 
+  const { velocityColumn, columnCount } = layout;
+  // A row's label stands before its figure, or in a column that the header does not name.
+  const getLabelCells = (row: Row): Row =>
+    row.filter((_, column) => column < velocityColumn || column >= columnCount);
   // `High` and `Low` label statistics only in a table that has other statistics.
-  const hasStatistics = rows.some((row) => hasLabel(row, isStatisticLabel));
+  const hasStatistics = rows.some((row) => hasLabel(getLabelCells(row), isStatisticLabel));
   // Where shots start with a date or a count, a row that starts with text is metadata.
-  const startsWithFigure = layout.velocityColumn > 0 && /^\d[\d\s./:,-]*$/.test(rows[0]?.[0] ?? '');
-  return (row) =>
-    !(hasStatistics && hasLabel(row, isSummaryLabel)) &&
-    !(startsWithFigure && /^\D+$/.test(row[0] ?? ''));
+  const startsWithFigure = velocityColumn > 0 && /^\d[\d\s./:,-]*$/.test(rows[0]?.[0] ?? '');
+
+  return (row) => {
+    if (hasStatistics && hasLabel(getLabelCells(row), isSummaryLabel)) return false;
+    if (startsWithFigure && /^\D+$/.test(row[0] ?? '')) return false;
+    // `281,Average` under `Velocity,Notes` is either a statistic or a shot with a note.
+    if (/^\d/.test(getCell(row, velocityColumn)) && hasLabel(row, isStatisticLabel)) {
+      throw new ImportError('unreadableRow');
+    }
+    return true;
+  };
 }
 
 function readFlag(cell: string): boolean | null {
