@@ -172,6 +172,7 @@ describe('parseShotFile', () => {
     ['unreadableRow', '280\n281\n28o'],
     ['unreadableRow', '275 flyer\n280\n281'],
     ['unreadableRow', '280.5.281'],
+    ['unreadableRow', 'Velocity\nabout 280\n281'],
     ['unreadableRow', 'Velocity,Notes\n280,\n282,average'],
     ['unreadableRow', '280\n281\nabout 282'],
     ['unreadableRow', '２８０\n281'],

@@ -2,7 +2,7 @@ import { median } from 'd3-array';
 import { MAX_SHOTS_PER_STRING, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../model/limits';
 import { findListLines, type ListLine } from './find-list-lines';
 import { ImportError } from './import-error';
-import { hasWord, parseLabel, rankVelocityLabel } from './label';
+import { hasWord, isPlainVelocityLabel, parseLabel, rankVelocityLabel } from './label';
 import type { ParsedShotString } from './parsed-shot-string';
 import { splitListLine } from './split-list-line';
 import { hasThousandsSeparator, parseVelocityNumber } from './velocity-number';
@@ -72,7 +72,7 @@ function isHeaderOfOtherData(line: ListLine | undefined, hasShotNumbers: boolean
 
 /** True for `28o`, `281 flyer` and `JSB: 280, 281`, and for `about 280` unless it is a title. */
 function resemblesShot(text: string, medianVelocity: number, isTitle: boolean): boolean {
-  if (/^\W?\p{Nd}[\p{Nd}\w]{1,3}(?:[.,][\p{Nd}\w]+)?\W?$/u.test(text)) return true;
+  if (/^\W?\p{Nd}[\p{Nd}\w]{1,3}(?:\p{P}[\p{Nd}\w]{1,3})?\W?$/u.test(text)) return true;
   const figures: string[] = text.match(/\d+/g) ?? [];
   const similarFigures = figures.filter((figure) =>
     isSimilar(Number(figure), medianVelocity, SIMILARITY_TOLERANCE),
@@ -85,10 +85,13 @@ function resemblesShot(text: string, medianVelocity: number, isTitle: boolean): 
 function hasSkippedShot(lines: ListLine[], medianVelocity: number): boolean {
   const kinds = lines.map((line) => line.kind);
   const [firstOffset, lastOffset] = [kinds.indexOf('numbers'), kinds.lastIndexOf('numbers')];
+  const hasHeaderAbove = (offset: number): boolean =>
+    isPlainVelocityLabel(parseLabel(lines[offset - 1]?.text ?? ''));
   return lines.some(({ kind, text }, offset) => {
     if (kind !== 'text' || !/\p{Nd}/u.test(text)) return false;
     const isBetweenShots = offset > firstOffset && offset < lastOffset;
-    return isBetweenShots || resemblesShot(text, medianVelocity, offset < firstOffset);
+    const isTitle = offset < firstOffset && !hasHeaderAbove(offset);
+    return isBetweenShots || resemblesShot(text, medianVelocity, isTitle);
   });
 }
 
