@@ -111,22 +111,17 @@ function addImpact(builder: LogBuilder): void {
 /** Three guns, a hammer sweep with a knee, and a regulator sweep that is still rising. */
 export function createSampleLog(): Log {
   const builder = new LogBuilder('sample');
-  addRedWolf(builder);
-  addS510(builder);
   addImpact(builder);
+  addS510(builder);
+  addRedWolf(builder);
   return builder.log;
 }
 
-/** The newest gun has the longest possible name, most of the strings, and a 300-shot string. */
+/** The first gun has the longest possible name, most of the strings, and a 300-shot string. */
 export function createLargeSampleLog(): Log {
   const builder = new LogBuilder('large');
   const projectile = JSB_JUMBO_HEAVY;
   const fill = { standardDeviationMps: 1, plateauShotCount: 36, dropOffShotCount: 4 };
-
-  for (let gunNumber = 1; gunNumber < LARGE_LOG_GUN_COUNT; gunNumber += 1) {
-    const gun = builder.addGun({ name: `Club rifle ${gunNumber}`, calibreMm: 5.5 });
-    builder.addString(gun, { ...fill, meanMps: 230 + gunNumber }, { projectile });
-  }
 
   const gun = builder.addGun({ name: LONGEST_NAME, calibreMm: 5.5, regulatorPressureBar: 125 });
   for (let index = LARGE_LOG_GUN_COUNT; index < LARGE_LOG_STRING_COUNT; index += 1) {
@@ -142,5 +137,11 @@ export function createLargeSampleLog(): Log {
     { ...fill, meanMps: 271, plateauShotCount: 294, dropOffShotCount: 6 },
     { projectile, label: LONGEST_NAME, isBest: true },
   );
+
+  for (let gunNumber = 1; gunNumber < LARGE_LOG_GUN_COUNT; gunNumber += 1) {
+    const clubGun = builder.addGun({ name: `Club rifle ${gunNumber}`, calibreMm: 5.5 });
+    builder.addString(clubGun, { ...fill, meanMps: 230 + gunNumber }, { projectile });
+  }
+
   return builder.log;
 }
