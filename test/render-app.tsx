@@ -16,7 +16,17 @@ interface RenderAppOptions {
 
 const runningServices: Services[] = [];
 
-afterEach(() => runningServices.splice(0).forEach((services) => services.dispose()));
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+  runningServices.splice(0).forEach((services) => services.dispose());
+  jest.clearAllTimers();
+});
+
+/** Lets timers and the promises that they resolve run for `durationMs`. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
 
 /** Renders the whole app on the real store and fake dependencies, and waits for the log to load. */
 export async function renderApp({ log, units, dependencies: overrides }: RenderAppOptions = {}) {
@@ -27,13 +37,15 @@ export async function renderApp({ log, units, dependencies: overrides }: RenderA
   const services = createServices(dependencies);
   runningServices.push(services);
   render(<App services={services} />);
-  await screen.findByRole('tab', { name: /./, selected: true });
+  await advanceTime(0);
+  await advanceTime(100);
   if (units) act(() => void services.store.dispatch(unitsChanged(units)));
   const user = userEvent.setup();
 
   /** Presses the button, or the control with `role`, that has this accessible name. */
   async function press(name: string | RegExp, role = 'button') {
     await user.press(await screen.findByRole(role, { name }));
+    await advanceTime(0);
   }
 
   return { ...services, controls, user, press };

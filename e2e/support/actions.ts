@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Enters each velocity on the open keypad. */
+export async function typeShots(page: Page, t: TFunction, velocities: number[]): Promise<void> {
+  for (const velocity of velocities) {
+    for (const key of String(velocity)) {
+      await pressButton(page, key === '.' ? t('recording.decimalMark') : key);
+    }
+    await pressButton(page, t('recording.addShot'));
+  }
+}
