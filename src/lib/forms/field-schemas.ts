@@ -67,7 +67,7 @@ function parseQuantity(
   if (text === '') return { value: null };
   if (text === formatters.formatInput(quantity, storedValue)) return { value: storedValue };
 
-  const { factor, symbol, maxDecimals } = formatters.quantities[quantity];
+  const { factor, symbol } = formatters.quantities[quantity];
   const numberText = text.toLowerCase().endsWith(symbol.toLowerCase())
     ? text.slice(0, text.length - symbol.length)
     : text;
@@ -84,15 +84,20 @@ function parseQuantity(
           groupedValue: formatters.formatNumber(result.groupedValue),
         }),
       };
-    case 'outOfRange': {
-      // The limits are rounded inwards, so that each one is itself accepted.
-      const scale = factor * 10 ** maxDecimals;
-      return {
-        errorMessage: t('validation.outOfRange', {
-          min: formatters.formatValue(quantity, Math.ceil(range.min * scale) / scale),
-          max: formatters.formatQuantity(quantity, Math.floor(range.max * scale) / scale),
-        }),
-      };
-    }
+    case 'outOfRange':
+      return { errorMessage: describeRange(localization, { quantity, range }) };
   }
+}
+
+/** "Enter a value from 4 to 9 mm." The limits are rounded inwards, so that each is accepted. */
+export function describeRange(
+  { t, formatters }: Localization,
+  { quantity, range }: QuantityFieldOptions,
+): string {
+  const { factor, maxDecimals } = formatters.quantities[quantity];
+  const scale = factor * 10 ** maxDecimals;
+  return t('validation.outOfRange', {
+    min: formatters.formatValue(quantity, Math.ceil(range.min * scale) / scale),
+    max: formatters.formatQuantity(quantity, Math.floor(range.max * scale) / scale),
+  });
 }
