@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
+import { searchModels } from '../../../lib/catalogue/search';
+import { getModelName } from '../../../lib/forms/gun-form';
+import { joinDetails } from '../../../lib/i18n/descriptions';
+import { SCREEN_MARGIN } from '../../../lib/theme/metrics';
+import { SearchField } from '../../forms/search-field';
+import { useLocalization } from '../../hooks/use-localization';
+import { Divider } from '../../ui/divider';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+interface ModelPickerSheetProps {
+  selectedModelId: string | null;
+  onSelectModel: (model: CatalogueModel) => void;
+  /** `typedName` is the search text, which may be empty. */
+  onClearModel: (typedName: string) => void;
+  onClose: () => void;
+}
+
+export function ModelPickerSheet({
+  selectedModelId,
+  onSelectModel,
+  onClearModel,
+  onClose,
+}: ModelPickerSheetProps): ReactElement {
+  const { t, formatters } = useLocalization();
+  const [query, setQuery] = useState('');
+  const name = query.trim();
+  return (
+    <Sheet layout="fullHeight" title={t('gunEditor.model')} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField label={t('gunEditor.searchModels')} value={query} onChange={setQuery} />
+      </View>
+      <FlashList
+        // A new query starts at the top of its results.
+        key={name}
+        data={searchModels({ query, calibreMm: null })}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: model }) => (
+          <ListRow
+            title={getModelName(model)}
+            description={joinDetails(model.calibresMm.map(formatters.formatCalibre))}
+            trailing={model.id === selectedModelId && <Icon name="check" color="primary" />}
+            onPress={() => onSelectModel(model)}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text color="onSurfaceVariant" align="center" style={styles.noMatches}>
+            {t('gunEditor.noMatches')}
+          </Text>
+        }
+      />
+      <Divider />
+      <ListRow
+        icon="pencil-outline"
+        color="primary"
+        title={name ? t('gunEditor.useTypedName', { name }) : t('gunEditor.noModel')}
+        onPress={() => onClearModel(name)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  noMatches: { padding: 2 * SCREEN_MARGIN },
+});
