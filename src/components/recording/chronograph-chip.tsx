@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Connection } from '../../lib/chronograph/chronograph-state';
 import { useChronographState } from '../hooks/use-chronograph-state';
@@ -22,9 +22,7 @@ interface ChronographChipProps {
 }
 
 /** Shows the connection and opens Connect. */
-export const ChronographChip = memo(function ChronographChip({
-  detail,
-}: ChronographChipProps): ReactElement {
+export function ChronographChip({ detail }: ChronographChipProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const { connection } = useChronographState();
@@ -55,6 +53,6 @@ export const ChronographChip = memo(function ChronographChip({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ container: { marginRight: 12, flexShrink: 1 } });

@@ -28,7 +28,7 @@ export const Keypad = memo(function Keypad({
     backspace: t('recording.backspace'),
   };
   return (
-    <Column gap={6}>
+    <Column role="group" aria-label={t('recording.keypad')} gap={6}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys.join()} gap={6}>
           {keys.map((key) => (

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { describeShot } from '../../lib/i18n/shot-descriptions';
 import type { Shot } from '../../lib/model/shot-string';
 import { useAppDispatch } from '../../lib/store/hooks';
 import { addManualShot } from '../../lib/store/shot-thunks';
@@ -32,8 +31,7 @@ export function ManualEntryPanel({
   onClose,
 }: ManualEntryPanelProps): ReactElement {
   const { colors } = useAppTheme();
-  const localization = useLocalization();
-  const { t, formatters } = localization;
+  const { t, formatters } = useLocalization();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const [text, pressKey] = useReducer(applyKeypadKey, '');
@@ -60,7 +58,9 @@ export function ManualEntryPanel({
           <Text weight="medium">{t('shots.number', { index: (lastShot?.index ?? 0) + 1 })}</Text>
           {lastShot && (
             <Caption color={lastShot.excluded ? 'tertiary' : 'onSurfaceVariant'}>
-              {describeShot(localization, lastShot)}
+              {t(lastShot.excluded ? 'recording.previousShotExcluded' : 'recording.previousShot', {
+                velocity: formatters.formatQuantity('velocity', lastShot.velocityMps),
+              })}
             </Caption>
           )}
         </Column>

@@ -9,13 +9,11 @@ import { ShotList } from '../shots/shot-list';
 import { ShotWarnings } from '../shots/shot-warnings';
 import type { Action } from '../ui/banner';
 import { Button, ButtonRow } from '../ui/button';
-import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
-import { ChronographChip } from './chronograph-chip';
 import { ConnectionBanner } from './connection-banner';
 import { ManualEntryPanel } from './manual-entry-panel';
 import { NoticeBanners } from './notice-banners';
-import { SpeechToggle } from './speech-toggle';
+import { RecordingHeader } from './recording-header';
 import { useRecordingFeedback } from './use-recording-feedback';
 
 interface RecordingLayoutProps {
@@ -57,12 +55,7 @@ export function RecordingLayout({
 
   return (
     <Screen
-      header={
-        <Header title={gun.name} subtitle={subtitle}>
-          <SpeechToggle />
-          <ChronographChip detail="battery" />
-        </Header>
-      }
+      header={<RecordingHeader title={gun.name} subtitle={subtitle} />}
       footer={
         <ButtonRow>
           <Button

@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../lib/store/hooks';
 import { selectSettings, speechEnabledChanged } from '../../lib/store/settings-slice';
 import { useLocalization } from '../hooks/use-localization';
 import { IconButton } from '../ui/icon-button';
 
-export const SpeechToggle = memo(function SpeechToggle(): ReactElement {
+export function SpeechToggle(): ReactElement {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   const { isSpeechEnabled } = useAppSelector(selectSettings);
@@ -16,4 +16,4 @@ export const SpeechToggle = memo(function SpeechToggle(): ReactElement {
       onPress={() => dispatch(speechEnabledChanged(!isSpeechEnabled))}
     />
   );
-});
+}
