@@ -40,6 +40,14 @@ export function createShot(index: number, fields: Omit<Shot, 'index' | 'excluded
   return { index, ...fields, excluded: !isPlausibleVelocity(fields.velocityMps) };
 }
 
+/** Keeps the file's exclusions, and also excludes each implausible velocity. */
+export function createImportedShots(shots: Pick<Shot, 'velocityMps' | 'excluded'>[]): Shot[] {
+  return shots.map(({ velocityMps, excluded }, offset) => {
+    const shot = createShot(offset + 1, { velocityMps, source: 'import' });
+    return { ...shot, excluded: shot.excluded || excluded };
+  });
+}
+
 /** Finishes `current`, or removes it if it has no shots, and saves `next` in the same change. */
 export function switchRecording(
   current: ShotString | undefined,

@@ -5,7 +5,7 @@ import { recordingStarted } from './recording-slice';
 import { createRecord, editRecord, getRecord } from './records';
 import {
   copyProjectile,
-  createShot,
+  createImportedShots,
   createShotString,
   switchRecording,
   type ShotStringSetup,
@@ -84,15 +84,11 @@ export function setBestShotString(shotStringId: string, isBest: boolean): AppThu
 
 export function addImportedShotString(imported: ImportedShotString): AppThunk<string> {
   return (dispatch, _getState, dependencies) => {
-    const shots = imported.shots.map(({ velocityMps, excluded }, offset) => {
-      const shot = createShot(offset + 1, { velocityMps, source: 'import' });
-      return { ...shot, excluded: shot.excluded || excluded };
-    });
     const shotString: ShotString = {
       ...createShotString(createRecord(dependencies), imported),
       label: imported.label,
       status: 'finished',
-      shots,
+      shots: createImportedShots(imported.shots),
     };
     dispatch(commitLogChange({ saved: { shotStrings: [shotString] } }));
     return shotString.id;
