@@ -11,5 +11,8 @@ export async function chooseProjectile(page: Page, t: TFunction, query: string):
   const picker = page.getByRole('dialog');
   await picker.getByRole('searchbox').fill(query);
   // Only projectile rows show a calibre.
-  await picker.getByRole('button', { name: /\d\smm/ }).first().click();
+  await picker
+    .getByRole('button', { name: /\d\smm/ })
+    .first()
+    .click();
 }

@@ -91,7 +91,12 @@ function CalibreField({ control }: ProjectileFormFieldsProps): ReactElement {
         quantity="calibre"
         label={t('projectile.calibre')}
       />
-      <Row wrap role="radiogroup" aria-label={t('projectile.commonCalibres')} style={{ columnGap: 6 }}>
+      <Row
+        wrap
+        role="radiogroup"
+        aria-label={t('projectile.commonCalibres')}
+        style={{ columnGap: 6 }}
+      >
         {NOMINAL_CALIBRES.map(({ calibreMm, inchName }) => {
           const text = formatters.formatInput('calibre', calibreMm);
           return (

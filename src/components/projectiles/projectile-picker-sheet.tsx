@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { listPickerEntries } from '../../lib/catalogue/picker-entries';
 import type { Projectile } from '../../lib/model/projectile';
@@ -9,10 +8,11 @@ import { SearchField } from '../forms/search-field';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { ListHeading } from '../ui/list-heading';
 import { PinnedContent } from '../ui/pinned-content';
+import { SearchResultList } from '../ui/search-result-list';
 import { Sheet } from '../ui/sheet';
 import { AddProjectileSheet } from './add-projectile-sheet';
-import { ListHeading } from '../ui/list-heading';
 import { ProjectileRow } from './projectile-row';
 
 interface ProjectilePickerSheetProps {
@@ -63,13 +63,10 @@ export function ProjectilePickerSheet({
       <PinnedContent>
         <SearchField label={t('catalogue.searchProjectiles')} value={query} onChange={setQuery} />
       </PinnedContent>
-      <FlashList
-        // A new query starts at the best match instead of keeping the scroll offset.
-        key={query}
+      <SearchResultList
+        query={query}
         data={entries}
         keyExtractor={({ projectile }) => projectile.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         renderItem={({ item: { section, projectile }, index }) => (
           <>
             {section !== entries[index - 1]?.section && (

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { getShotStringStatistics } from '../../lib/analysis/shot-string-analysis';
+import { getShotStringTitle, joinDetails } from '../../lib/i18n/descriptions';
+import type { ShotString } from '../../lib/model/shot-string';
+import { useLocalization } from '../hooks/use-localization';
+import { Figure } from '../ui/figure';
+import { ListRow, type ListRowProps } from '../ui/list-row';
+import { Column } from '../ui/stack';
+import { Caption } from '../ui/text';
+
+interface ShotStringSummaryRowProps extends Omit<ListRowProps, 'title' | 'trailing'> {
+  shotString: ShotString;
+}
+
+/** A string's title, average and SD. `description` precedes its shot count and date. */
+export function ShotStringSummaryRow({
+  shotString,
+  description,
+  ...rowProps
+}: ShotStringSummaryRowProps): ReactElement {
+  const localization = useLocalization();
+  const { t, formatters } = localization;
+  const { shotCount, meanMps, standardDeviationMps } = getShotStringStatistics(shotString);
+  return (
+    <ListRow
+      {...rowProps}
+      title={getShotStringTitle(localization, shotString)}
+      description={joinDetails([
+        description,
+        t('shots.count', { count: shotCount }),
+        formatters.formatDate(shotString.createdAt),
+      ])}
+      trailing={
+        <Column align="flex-end" gap={2}>
+          <Figure
+            variant="title"
+            value={formatters.formatValue('velocity', meanMps)}
+            unit={formatters.quantities.velocity.symbol}
+          />
+          <Caption>
+            {t('statistics.standardDeviation')}{' '}
+            {formatters.formatValue('standardDeviation', standardDeviationMps)}
+          </Caption>
+        </Column>
+      }
+    />
+  );
+}
