@@ -1,0 +1,30 @@
+import type { ParsedShotString, VelocityUnit } from '../../../lib/import/parsed-shot-string';
+
+/** What was read, with the user's choices about it. */
+export interface ImportSource {
+  /** Null for pasted text. */
+  fileName: string | null;
+  shotStrings: ParsedShotString[];
+  selectedIndex: number;
+  /** Applies to the strings that state no unit. */
+  chosenUnit: VelocityUnit | null;
+}
+
+export function createImportSource(
+  fileName: string | null,
+  shotStrings: ParsedShotString[],
+): ImportSource {
+  return { fileName, shotStrings, selectedIndex: 0, chosenUnit: null };
+}
+
+export function getSelectedShotString(source: ImportSource): ParsedShotString {
+  const { shotStrings, selectedIndex } = source;
+  const shotString = shotStrings[selectedIndex];
+  if (!shotString) throw new RangeError(`No string at selectedIndex=${selectedIndex}.`);
+  return shotString;
+}
+
+/** Null until the user has chosen the unit of a string that states none. */
+export function getVelocityUnit(source: ImportSource): VelocityUnit | null {
+  return getSelectedShotString(source).velocityUnit ?? source.chosenUnit;
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { type FieldErrors, FormProvider, type UseFormReturn } from 'react-hook-form';
+import type { ImportDetails, ImportFormValues } from '../../../lib/forms/import-form';
+import { createPreviewShotString } from '../../../lib/import/preview-shot-string';
+import type { Gun } from '../../../lib/model/gun';
+import { useAppDispatch } from '../../../lib/store/hooks';
+import { addImportedShotString } from '../../../lib/store/shot-string-thunks';
+import { SetupFields } from '../../forms/setup-fields';
+import { TextField } from '../../forms/text-field';
+import { useLocalization } from '../../hooks/use-localization';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Screen, ScrollContent } from '../../ui/screen';
+import { useShowSnackbar } from '../../ui/snackbar-provider';
+import { ImportPreview } from './import-preview';
+import { getSelectedShotString, getVelocityUnit, type ImportSource } from './import-source';
+import { SourceFields } from './source-fields';
+
+interface ReviewStepProps {
+  header: ReactElement;
+  form: UseFormReturn<ImportFormValues, unknown, ImportDetails>;
+  gun: Gun;
+  source: ImportSource;
+  onSourceChange: (source: ImportSource | null) => void;
+}
+
+export function ReviewStep({
+  header,
+  form,
+  gun,
+  source,
+  onSourceChange,
+}: ReviewStepProps): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
+  const dispatch = useAppDispatch();
+  const { t } = useLocalization();
+  const showSnackbar = useShowSnackbar();
+  const { shots } = getSelectedShotString(source);
+  const unit = getVelocityUnit(source);
+  const preview = useMemo(() => unit && createPreviewShotString(shots, unit), [shots, unit]);
+
+  function saveShotString(details: ImportDetails): void {
+    // The second tap of a double tap arrives after the screen has been replaced.
+    if (!preview || !navigation.isFocused()) return;
+    const shotStringId = dispatch(
+      addImportedShotString({ ...details, gunId: gun.id, shots: preview.shots }),
+    );
+    navigation.replace('StringResult', { shotStringId });
+  }
+
+  // The form scrolls to an invalid text field by focusing it, but the picker takes no focus.
+  function reportHiddenError({ projectile }: FieldErrors<ImportFormValues>): void {
+    if (projectile?.message) showSnackbar({ message: projectile.message });
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          icon="check"
+          label={t('import.save')}
+          disabled={!preview}
+          onPress={form.handleSubmit(saveShotString, reportHiddenError)}
+        />
+      }
+    >
+      <ScrollContent>
+        <SourceFields source={source} onChange={onSourceChange} />
+        {unit && preview && (
+          <FormProvider {...form}>
+            <ImportPreview shotString={preview} sourceUnit={unit} />
+            <SetupFields calibreMm={gun.calibreMm} />
+            <TextField
+              control={form.control}
+              name="label"
+              label={t('common.name')}
+              placeholder={t('common.optional')}
+            />
+          </FormProvider>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
