@@ -26,6 +26,8 @@ interface RecordingLayoutProps {
   isKeypadOpen: boolean;
   onKeypadOpenChange: (isOpen: boolean) => void;
   mainButton: ReactElement;
+  /** A row above the main buttons. */
+  secondaryButtons?: ReactElement;
   /** See `ManualEntryPanel`. */
   keypadIdleAction?: Action;
   /** The figures and the chart, between the banners and the shot list. */
@@ -41,6 +43,7 @@ export function RecordingLayout({
   isKeypadOpen,
   onKeypadOpenChange,
   mainButton,
+  secondaryButtons,
   keypadIdleAction,
   children,
 }: RecordingLayoutProps): ReactElement {
@@ -57,15 +60,18 @@ export function RecordingLayout({
     <Screen
       header={<RecordingHeader title={gun.name} subtitle={subtitle} />}
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="dialpad"
-            label={t('recording.typeShot')}
-            onPress={() => onKeypadOpenChange(true)}
-          />
-          {mainButton}
-        </ButtonRow>
+        <>
+          {secondaryButtons}
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="dialpad"
+              label={t('recording.typeShot')}
+              onPress={() => onKeypadOpenChange(true)}
+            />
+            {mainButton}
+          </ButtonRow>
+        </>
       }
       bottomPanel={
         isKeypadOpen && (

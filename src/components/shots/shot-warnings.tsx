@@ -14,25 +14,40 @@ interface ShotWarningsProps {
 
 /** Renders nothing until a shot exceeds the energy limit or looks like a misread. */
 export function ShotWarnings({ shotString, energyLimitJoules }: ShotWarningsProps): ReactElement {
-  const { t, formatters } = useLocalization();
-  const exceedance = findEnergyLimitExceedance(shotString, energyLimitJoules);
   return (
     <>
-      {exceedance && (
-        <Banner
-          color="error"
-          icon="alert-outline"
-          title={t('energyLimit.exceededTitle', {
-            count: exceedance.shotIndexes.length,
-            limit: formatters.formatQuantity('energyLimit', energyLimitJoules),
-          })}
-          message={t('energyLimit.exceededMessage', {
-            energy: formatters.formatQuantity('preciseEnergy', exceedance.maxEnergyJoules),
-          })}
-        />
-      )}
+      <EnergyLimitBanner
+        shots={shotString.shots}
+        projectile={shotString.projectile}
+        energyLimitJoules={energyLimitJoules}
+      />
       <MisreadBanner key={shotString.id} shotString={shotString} />
     </>
+  );
+}
+
+export function EnergyLimitBanner({
+  shots,
+  projectile,
+  energyLimitJoules,
+}: Pick<ShotString, 'shots' | 'projectile'> & {
+  energyLimitJoules: number | null;
+}): ReactElement | null {
+  const { t, formatters } = useLocalization();
+  const exceedance = findEnergyLimitExceedance({ shots, projectile }, energyLimitJoules);
+  if (!exceedance) return null;
+  return (
+    <Banner
+      color="error"
+      icon="alert-outline"
+      title={t('energyLimit.exceededTitle', {
+        count: exceedance.shotIndexes.length,
+        limit: formatters.formatQuantity('energyLimit', energyLimitJoules),
+      })}
+      message={t('energyLimit.exceededMessage', {
+        energy: formatters.formatQuantity('preciseEnergy', exceedance.maxEnergyJoules),
+      })}
+    />
   );
 }
 

@@ -9,7 +9,7 @@ export interface EnergyLimitExceedance {
 
 /** Compares unrounded energies. Returns null without a limit or an included shot above it. */
 export function findEnergyLimitExceedance(
-  { shots, projectile }: ShotString,
+  { shots, projectile }: Pick<ShotString, 'shots' | 'projectile'>,
   energyLimitJoules: number | null,
 ): EnergyLimitExceedance | null {
   if (energyLimitJoules === null) return null;

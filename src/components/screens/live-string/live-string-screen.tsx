@@ -5,6 +5,7 @@ import { selectGun, selectRecordingShotString } from '../../../lib/store/log-sel
 import { finishShotString } from '../../../lib/store/shot-string-thunks';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
+import { FinishSheet } from '../../recording/finish-sheet';
 import { FirstShotPrompt } from '../../recording/first-shot-prompt';
 import { LastShot } from '../../recording/last-shot';
 import { RecordingLayout } from '../../recording/recording-layout';
@@ -12,7 +13,6 @@ import { StatisticsCard } from '../../recording/statistics-card';
 import { PlateauCard } from '../../shots/plateau-card';
 import { Button } from '../../ui/button';
 import { useShowSnackbar } from '../../ui/snackbar-provider';
-import { FinishStringSheet } from './finish-string-sheet';
 
 const CHART_HEIGHT = 200;
 const CHART_HEIGHT_ABOVE_KEYPAD = 150;
@@ -73,7 +73,9 @@ export function LiveStringScreen({
         )}
       </RecordingLayout>
       {isFinishSheetOpen && (
-        <FinishStringSheet
+        <FinishSheet
+          title={t('finishString.title')}
+          actionLabel={t('finishString.action')}
           startPressureBar={shotString.startPressureBar}
           onFinish={finishString}
           onClose={() => setIsFinishSheetOpen(false)}

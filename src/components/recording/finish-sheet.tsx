@@ -5,23 +5,28 @@ import { z } from 'zod';
 import {
   createFillPressuresCheck,
   createOptionalPressureSchema,
-} from '../../../lib/forms/pressure-schemas';
-import { QuantityField } from '../../forms/text-field';
-import { useLocalization } from '../../hooks/use-localization';
-import { Button } from '../../ui/button';
-import { Sheet } from '../../ui/sheet';
+} from '../../lib/forms/pressure-schemas';
+import { QuantityField } from '../forms/text-field';
+import { useLocalization } from '../hooks/use-localization';
+import { Button } from '../ui/button';
+import { Sheet } from '../ui/sheet';
 
-interface FinishStringSheetProps {
+interface FinishSheetProps {
+  title: string;
+  actionLabel: string;
   startPressureBar: number | null;
   onFinish: (endPressureBar: number | null) => void;
   onClose: () => void;
 }
 
-export function FinishStringSheet({
+/** Asks for the optional end pressure before a recording ends. */
+export function FinishSheet({
+  title,
+  actionLabel,
   startPressureBar,
   onFinish,
   onClose,
-}: FinishStringSheetProps): ReactElement {
+}: FinishSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const schema = z
@@ -34,13 +39,13 @@ export function FinishStringSheet({
   });
   return (
     <Sheet
-      title={t('finishString.title')}
+      title={title}
       onClose={onClose}
       ignoresBackdrop={formState.isDirty}
       footer={
         <Button
           icon="check"
-          label={t('finishString.action')}
+          label={actionLabel}
           onPress={handleSubmit(({ endPressureBar }) => onFinish(endPressureBar))}
         />
       }
