@@ -114,6 +114,12 @@ export function analyseSweep(
   return { sweep, steps, curve, knee, band: calculateTuningBand(curve), costRows };
 }
 
+/** The number that the step at `settingValue` has, or will have after its first included shot. */
+export function getStepNumber({ steps }: SweepAnalysis, settingValue: number): number {
+  const offset = steps.findIndex((step) => isSameSetting(step.settingValue, settingValue));
+  return steps.slice(0, offset).filter(({ stepNumber }) => stepNumber !== null).length + 1;
+}
+
 function buildCostRow(previous: MeasuredStep, current: MeasuredStep): CostRow {
   const { estimatedShotsPerFill } = current.step;
   return {

@@ -1,9 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { rankSweeps } from '../analysis/ranking';
 import { analyseSweep, type SweepAnalysis } from '../analysis/sweep-analysis';
+import type { SweepFormDefaults } from '../forms/sweep-form';
 import type { Gun } from '../model/gun';
+import { DEFAULT_SHOTS_PER_STEP } from '../model/limits';
 import type { ShotString } from '../model/shot-string';
 import type { Sweep } from '../model/sweep';
+import { selectLastSetup } from './gun-selectors';
 import {
   selectFinishedStepsBySweepId,
   selectGun,
@@ -45,4 +48,20 @@ export const selectGunSweepAnalyses = createSelector(
         return getSweepAnalysis(sweep, gun, finishedStepsBySweepId.get(sweep.id), currentStep);
       }),
     ),
+);
+
+/** A new sweep starts from the gun's last set-up, and from the direction of its last hammer sweep. */
+export const selectSweepDefaults = createSelector(
+  [selectGun, selectLastSetup, selectSweeps],
+  (gun, lastSetup, sweeps): SweepFormDefaults => {
+    const gunSweeps = sweeps.filter(({ gunId }) => gunId === gun?.id);
+    const lastHammerSweep = gunSweeps.find(({ parameter }) => parameter === 'hammer');
+    return {
+      projectile: lastSetup?.projectile ?? null,
+      hammerSetting: lastSetup?.hammerSetting ?? null,
+      regulatorPressureBar: lastSetup?.regulatorPressureBar ?? gun?.regulatorPressureBar ?? null,
+      settingOrder: lastHammerSweep?.settingOrder ?? 'ascending',
+      shotsPerStep: gunSweeps[0]?.shotsPerStep ?? DEFAULT_SHOTS_PER_STEP,
+    };
+  },
 );

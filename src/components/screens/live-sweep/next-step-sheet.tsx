@@ -1,0 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { createNextStepSchema, getNextStepInput } from '../../../lib/forms/sweep-step-form';
+import { describeShot } from '../../../lib/i18n/shot-descriptions';
+import { describeSetting } from '../../../lib/i18n/sweep-descriptions';
+import { MAX_STEPS_PER_SWEEP } from '../../../lib/model/limits';
+import type { Sweep } from '../../../lib/model/sweep';
+import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
+import { selectSweepSteps } from '../../../lib/store/log-selectors';
+import type { StepShotString } from '../../../lib/store/sweep-steps';
+import { reopenSweepStep, startNextStep, updateSweepStep } from '../../../lib/store/sweep-thunks';
+import { QuantityField, TextField } from '../../forms/text-field';
+import { useLocalization } from '../../hooks/use-localization';
+import { SettingField } from '../../sweeps/setting-field';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+
+interface NextStepSheetProps {
+  sweep: Sweep;
+  /** The current step. */
+  step: StepShotString;
+  onClose: () => void;
+}
+
+/** The current step keeps recording until the form is submitted, so no shot can be lost. */
+export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const dispatch = useAppDispatch();
+  const steps = useAppSelector((state) => selectSweepSteps(state, sweep.id));
+  const [areDetailsShown, setAreDetailsShown] = useState(
+    step.startPressureBar !== null || step.endPressureBar !== null,
+  );
+  const [repetition, setRepetition] = useState<{ stepId: string; settingText: string }>();
+  const options = { parameter: sweep.parameter, step, steps };
+  const defaultValues = getNextStepInput(localization, options);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(createNextStepSchema(localization, options)),
+    defaultValues,
+  });
+  const settingText = useWatch({ control, name: 'settingValue' });
+  const repeatedStep =
+    repetition?.settingText === settingText && steps.find(({ id }) => id === repetition.stepId);
+  const lastShot = step.shots.at(-1);
+  const describeStep = ({ sweepStep }: StepShotString): string =>
+    describeSetting(localization, sweep, sweepStep.settingValue);
+
+  const submitForm = handleSubmit(({ endPressureBar, ...setup }) => {
+    if (endPressureBar !== step.endPressureBar)
+      dispatch(updateSweepStep(step.id, { endPressureBar }));
+    const outcome = dispatch(startNextStep(sweep.id, setup));
+    if (outcome.status === 'repeatedSetting') {
+      setRepetition({ stepId: outcome.existingStepId, settingText });
+    } else if (outcome.status === 'stepLimitReached') {
+      setError('settingValue', {
+        message: t('nextStep.limitReached', { maxStepCount: MAX_STEPS_PER_SWEEP }),
+      });
+    } else {
+      onClose();
+    }
+  });
+
+  function reopenStep({ id }: StepShotString): void {
+    dispatch(reopenSweepStep(id));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('liveSweep.nextStep')}
+      onClose={onClose}
+      ignoresBackdrop={formState.isDirty}
+      footer={
+        repeatedStep ? (
+          <Button
+            icon="plus"
+            label={t('sweepStep.reopen')}
+            onPress={() => reopenStep(repeatedStep)}
+          />
+        ) : (
+          <Button icon="arrow-right" label={t('nextStep.start')} onPress={submitForm} />
+        )
+      }
+    >
+      <SettingField
+        control={control}
+        name="settingValue"
+        parameter={sweep.parameter}
+        autoFocus={defaultValues.settingValue === ''}
+        onSubmitEditing={() => submitForm()}
+      />
+      {repeatedStep ? (
+        <Banner
+          color="tertiary"
+          icon="alert-outline"
+          title={t('nextStep.repeatedTitle', { setting: describeStep(repeatedStep) })}
+          message={t('nextStep.repeatedMessage')}
+        />
+      ) : (
+        <Banner
+          color="primary"
+          icon="record-circle-outline"
+          title={t('nextStep.currentStep', { setting: describeStep(step) })}
+          message={lastShot && describeShot(localization, lastShot)}
+        />
+      )}
+      {areDetailsShown ? (
+        <>
+          <QuantityField
+            control={control}
+            name="endPressureBar"
+            quantity="pressure"
+            label={t('nextStep.endPressure')}
+            hint={t('sweepSetup.startPressureHint')}
+          />
+          <QuantityField
+            control={control}
+            name="startPressureBar"
+            quantity="pressure"
+            label={t('nextStep.startPressure')}
+            hint={t('nextStep.startPressureHint')}
+          />
+          <TextField
+            control={control}
+            name="label"
+            label={t('sweepStep.label')}
+            hint={t('sweepStep.labelHint')}
+          />
+        </>
+      ) : (
+        <Button
+          variant="text"
+          label={t('nextStep.showDetails')}
+          onPress={() => setAreDetailsShown(true)}
+        />
+      )}
+    </Sheet>
+  );
+}
