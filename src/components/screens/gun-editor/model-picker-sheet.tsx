@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
 import { searchModels } from '../../../lib/catalogue/search';
 import { getModelName } from '../../../lib/forms/gun-form';
@@ -11,6 +11,7 @@ import { useLocalization } from '../../hooks/use-localization';
 import { Divider } from '../../ui/divider';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { PinnedContent } from '../../ui/pinned-content';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -33,9 +34,9 @@ export function ModelPickerSheet({
   const name = query.trim();
   return (
     <Sheet layout="fullHeight" title={t('gunEditor.model')} onClose={onClose}>
-      <View style={styles.search}>
+      <PinnedContent>
         <SearchField label={t('gunEditor.searchModels')} value={query} onChange={setQuery} />
-      </View>
+      </PinnedContent>
       <FlashList
         // A new query starts at the top of its results.
         key={name}
@@ -70,6 +71,5 @@ export function ModelPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   noMatches: { padding: 2 * SCREEN_MARGIN },
 });
