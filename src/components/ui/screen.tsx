@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../lib/theme/metrics';
@@ -39,10 +39,16 @@ export function Screen({ header, children, footer, bottomPanel }: ScreenProps): 
   );
 }
 
+interface ScrollContentProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
 /** The scrolling body of a screen, with the screen margin and the gap between cards. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[LIST_CONTENT_STYLE, styles.scrollContent]}
     >

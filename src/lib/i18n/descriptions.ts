@@ -1,5 +1,6 @@
 import type { Projectile } from '../model/projectile';
 import type { ShotString } from '../model/shot-string';
+import type { Formatters } from '../units/formatters';
 import type { Localization } from './localization';
 
 type TuneSettings = Pick<ShotString, 'hammerSetting' | 'regulatorPressureBar'>;
@@ -17,13 +18,14 @@ export function describeProjectile({ formatters }: Localization, projectile: Pro
   return [projectile.maker, projectile.name, weight].filter(Boolean).join(' ');
 }
 
-/** "Hammer 3.5". The setting is free text; a plain number gets the language's decimal mark. */
+/** The setting is free text; a plain number gets the language's decimal mark. */
+export function formatHammerSetting({ decimalMark }: Formatters, setting: string): string {
+  return PLAIN_NUMBER_PATTERN.test(setting) ? setting.replace(/[.,]/, decimalMark) : setting;
+}
+
+/** "Hammer 3.5". */
 export function describeHammerSetting({ t, formatters }: Localization, setting: string): string {
-  return t('tune.hammer', {
-    setting: PLAIN_NUMBER_PATTERN.test(setting)
-      ? setting.replace(/[.,]/, formatters.decimalMark)
-      : setting,
-  });
+  return t('tune.hammer', { setting: formatHammerSetting(formatters, setting) });
 }
 
 /** "Hammer 3.5 · 125 bar", or an empty string when neither setting is known. */
