@@ -38,9 +38,10 @@ test('a gun with strings', async ({ page, openApp, controls, captureScreen, t })
   await openApp();
   await controls.app.loadSampleLog();
   await openGun(page, 'FX Impact M3');
-  await captureScreen('gun-detail');
+  const notesPreview = { truncatableTexts: ['600 mm barrel'] };
+  await captureScreen('gun-detail', notesPreview);
   await pressButton(page, /^600 mm barrel/);
-  await captureScreen('gun-detail-notes');
+  await captureScreen('gun-detail-notes', notesPreview);
   await pressButton(page, t('common.close'));
   await pressButton(page, t('gunEditor.editTitle'));
   await captureScreen('gun-editor');
@@ -52,7 +53,7 @@ test('a gun with strings', async ({ page, openApp, controls, captureScreen, t })
   await captureScreen('string-setup');
   await pressButton(page, t('stringSetup.start'));
   await pressButton(page, t('common.back'));
-  await captureScreen('gun-detail-recording');
+  await captureScreen('gun-detail-recording', notesPreview);
   await pressButton(page, t('gunDetail.newString'));
   await captureScreen('string-setup-recording');
 });

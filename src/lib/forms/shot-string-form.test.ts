@@ -1,5 +1,8 @@
 import { buildGun, buildProjectile, buildShotString } from '../../../test/builders';
-import { createSetupDraft } from './shot-string-form';
+import { createI18n } from '../i18n/create-i18n';
+import { UNIT_PRESETS } from '../model/settings';
+import { createFormatters } from '../units/formatters';
+import { createSetupDraft, createSetupFormSchema, getSetupFormValues } from './shot-string-form';
 
 const gun = buildGun({ regulatorPressureBar: 125, fillPressureBar: 250 });
 const lastSetup = buildShotString({ regulatorPressureBar: 110, startPressureBar: 200 });
@@ -27,6 +30,24 @@ describe('createSetupDraft', () => {
       hammerSetting: '4',
       regulatorPressureBar: null,
     };
-    expect(createSetupDraft(gun, lastSetup, prefill)).toEqual({ ...prefill, startPressureBar: 200 });
+    expect(createSetupDraft(gun, lastSetup, prefill)).toEqual({
+      ...prefill,
+      startPressureBar: 200,
+    });
+  });
+});
+
+describe('the set-up form in German', () => {
+  const formatters = createFormatters('de', UNIT_PRESETS.us);
+  const draft = buildShotString({ hammerSetting: '3.25' });
+  const values = getSetupFormValues(formatters, draft);
+
+  it('shows a numeric hammer setting with a decimal comma', () => {
+    expect(values.hammerSetting).toBe('3,25');
+  });
+
+  it('keeps the stored text of an unedited hammer setting', () => {
+    const schema = createSetupFormSchema({ t: createI18n('de').t, formatters }, draft);
+    expect(schema.parse(values).hammerSetting).toBe('3.25');
   });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatHammerSetting } from '../i18n/descriptions';
 import type { Localization } from '../i18n/localization';
 import type { Gun } from '../model/gun';
 import { type Projectile, projectileSchema } from '../model/projectile';
@@ -40,7 +41,7 @@ export function createSetupDraft(gun: Gun, lastSetup?: Setup, prefill?: Tune): S
 export function getSetupFormValues(formatters: Formatters, draft: SetupDraft): SetupFormValues {
   return {
     projectile: draft.projectile,
-    hammerSetting: draft.hammerSetting ?? '',
+    hammerSetting: formatHammerSetting(formatters, draft.hammerSetting ?? ''),
     regulatorPressureBar: formatters.formatInput('pressure', draft.regulatorPressureBar),
     startPressureBar: formatters.formatInput('pressure', draft.startPressureBar),
   };
@@ -53,11 +54,14 @@ export function createSetupFormSchema(
   localization: Localization,
   draft: SetupDraft,
 ): z.ZodObject<SetupFormShape> {
+  const initialValues = getSetupFormValues(localization.formatters, draft);
   return z.object({
     projectile: projectileSchema
       .nullable()
       .pipe(z.custom<Projectile>(Boolean, localization.t('stringSetup.chooseProjectile'))),
-    hammerSetting: createOptionalLabelSchema(localization),
+    hammerSetting: createOptionalLabelSchema(localization).transform((text) =>
+      text === initialValues.hammerSetting ? draft.hammerSetting : text,
+    ),
     regulatorPressureBar: createOptionalPressureSchema(localization, draft.regulatorPressureBar),
     startPressureBar: createOptionalPressureSchema(localization, draft.startPressureBar),
   });

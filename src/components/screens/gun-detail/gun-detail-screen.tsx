@@ -14,6 +14,7 @@ import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { PinnedContent } from '../../ui/pinned-content';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { Column, Row } from '../../ui/stack';
 import { ShotStringList } from './shot-string-list';
 import { SweepList } from './sweep-list';
 
@@ -32,11 +33,6 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
     <Screen
       header={
         <Header title={gun.name} subtitle={describeGun(localization, gun)}>
-          <IconButton
-            icon="tray-arrow-down"
-            label={t('gunDetail.import')}
-            onPress={() => navigation.navigate('Import', { gunId })}
-          />
           <IconButton
             icon="pencil-outline"
             label={t('gunEditor.editTitle')}
@@ -62,15 +58,24 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
     >
       <ResumeBanner />
       <PinnedContent>
-        <SegmentedControl
-          label={t('gunDetail.lists')}
-          options={[
-            { value: 'strings', label: t('gunDetail.strings', { total: shotStringCount }) },
-            { value: 'sweeps', label: t('gunDetail.sweeps', { total: sweepCount }) },
-          ]}
-          value={visibleList}
-          onChange={setChosenList}
-        />
+        <Row gap={4}>
+          <Column grow>
+            <SegmentedControl
+              label={t('gunDetail.lists')}
+              options={[
+                { value: 'strings', label: t('gunDetail.strings', { total: shotStringCount }) },
+                { value: 'sweeps', label: t('gunDetail.sweeps', { total: sweepCount }) },
+              ]}
+              value={visibleList}
+              onChange={setChosenList}
+            />
+          </Column>
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('gunDetail.import')}
+            onPress={() => navigation.navigate('Import', { gunId })}
+          />
+        </Row>
       </PinnedContent>
       {visibleList === 'strings' ? <ShotStringList gun={gun} /> : <SweepList gunId={gunId} />}
     </Screen>

@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
   preview: {
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: CONTROL_RADIUS,
+    marginBottom: 8,
     paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import type { Gun } from '../../../lib/model/gun';
 import { selectBestShotString, selectGunShotStrings } from '../../../lib/store/gun-selectors';
 import { useAppSelector } from '../../../lib/store/hooks';
-import { CARD_GAP } from '../../../lib/theme/metrics';
 import { useLocalization } from '../../hooks/use-localization';
 import { ShotStringCard } from '../../shots/shot-string-card';
 import { Button } from '../../ui/button';
@@ -53,7 +52,6 @@ export function ShotStringList({ gun }: { gun: Gun }): ReactElement {
         />
       )}
       ListHeaderComponent={notes}
-      ListHeaderComponentStyle={notes && { marginBottom: CARD_GAP }}
       ItemSeparatorComponent={CardGap}
       contentContainerStyle={LIST_CONTENT_STYLE}
     />

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { type ReactElement, useRef, useState } from 'react';
+import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { createGunFormSchema, getGunFormValues, type GunDraft } from '../../../lib/forms/gun-form';
 import { addGun, type GunFields, updateGun } from '../../../lib/store/gun-thunks';
 import { useAppDispatch } from '../../../lib/store/hooks';
@@ -36,6 +37,12 @@ export function GunForm({ gunId, initialDraft }: GunFormProps): ReactElement {
   });
   const { control } = form;
   const { discardSheet, closeScreen } = useDiscardGuard(form.formState.isDirty);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The form focuses an invalid text input, but the calibre dropdown cannot take focus.
+  function revealCalibreError(errors: FieldErrors): void {
+    if (errors.calibreMm) scrollViewRef.current?.scrollTo({ y: 0 });
+  }
 
   function saveGun(fields: GunFields): void {
     // The second tap of a double tap arrives after the screen has closed.
@@ -57,10 +64,15 @@ export function GunForm({ gunId, initialDraft }: GunFormProps): ReactElement {
           {gunId ? <DeleteGunButton gunId={gunId} /> : null}
         </Header>
       }
-      footer={<Button label={t('common.save')} onPress={form.handleSubmit(saveGun)} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          onPress={() => form.handleSubmit(saveGun, revealCalibreError)()}
+        />
+      }
     >
       <FormProvider {...form}>
-        <ScrollContent>
+        <ScrollContent ref={scrollViewRef}>
           <ModelField />
           <TextField
             control={control}

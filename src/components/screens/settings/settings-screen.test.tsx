@@ -28,7 +28,8 @@ describe('Settings', () => {
     const { press, getSettings } = await openSettings();
     await press(/^Language/);
     await press('English', 'radio');
-    await press(/^Language.*English/);
+    expect(getSettings().language).toBe('en');
+    await press(/^Language/);
     await press('Same as the phone', 'radio');
     expect(getSettings().language).toBeNull();
   });
