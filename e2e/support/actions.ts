@@ -14,3 +14,14 @@ export async function typeShots(page: Page, t: TFunction, velocities: number[]):
     await pressButton(page, t('recording.addShot'));
   }
 }
+
+/** Pairs the fake chronograph through the chip of the open screen, and returns to that screen. */
+export async function connectChronograph(page: Page, t: TFunction): Promise<void> {
+  await pressButton(page, t('chronographChip.label', { status: t('chronographChip.connect') }));
+  await pressButton(page, /FX Pocket Pro-3A1F/);
+  await page
+    .getByRole('button', {
+      name: t('chronographChip.label', { status: t('chronographChip.connected') }),
+    })
+    .waitFor();
+}
