@@ -1,6 +1,6 @@
 import type { Log } from '../src/lib/model/log';
 import type { Settings } from '../src/lib/model/settings';
-import { mergeLog } from '../src/lib/store/merge-log';
+import { commitLogChange } from '../src/lib/store/commit-log-change';
 import {
   languageChanged,
   selectSettings,
@@ -12,8 +12,6 @@ import { selectLoadStatus } from '../src/lib/store/storage-slice';
 import { flushWrites } from '../src/lib/store/storage-thunks';
 import type { AppStore, RootState } from '../src/lib/store/types';
 import { createLargeSampleLog, createSampleLog } from './sample-log';
-
-const EMPTY_LOG: Log = { guns: [], userProjectiles: [], sweeps: [], shotStrings: [] };
 
 /** Each change waits for the storage to load, and resolves after it is written. */
 export interface AppControls {
@@ -39,7 +37,7 @@ function waitUntilLoaded(store: AppStore): Promise<void> {
 export function createAppControls(store: AppStore): AppControls {
   async function storeLog(log: Partial<Log>): Promise<void> {
     await waitUntilLoaded(store);
-    store.dispatch(mergeLog({ ...EMPTY_LOG, ...log }));
+    store.dispatch(commitLogChange({ saved: log }));
     await store.dispatch(flushWrites());
   }
 

@@ -18,18 +18,18 @@ export function StatisticsCard({ shotString }: { shotString: ShotString }): Reac
   const { formatValue, quantities } = formatters;
   const columns = [
     {
-      flex: 4.4,
+      flex: 4.2,
       label: t('statistics.shots'),
       value: formatters.formatNumber(statistics.shotCount),
     },
     { flex: 6, label: t('statistics.average'), value: formatValue('velocity', statistics.meanMps) },
     {
-      flex: 5,
+      flex: 5.3,
       label: t('statistics.standardDeviation'),
       value: formatValue('standardDeviation', statistics.standardDeviationMps),
     },
     {
-      flex: 4.8,
+      flex: 4.7,
       label: t('statistics.extremeSpread'),
       value: formatValue('velocity', statistics.extremeSpreadMps),
     },

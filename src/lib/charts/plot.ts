@@ -71,7 +71,7 @@ export function createPlot({
     [bottom, top],
   ).clamp(true);
   const yTickValues = yScale
-    .ticks(Math.max(3, Math.round((bottom - top) / POINTS_PER_Y_TICK)))
+    .ticks(Math.max(4, Math.round((bottom - top) / POINTS_PER_Y_TICK)))
     .filter(Number.isInteger);
   return {
     left,
