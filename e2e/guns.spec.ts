@@ -106,6 +106,18 @@ test('sets up the first string of a gun', async ({ page, openApp, controls, t })
   ]);
 });
 
+test('names the connected chronograph in the set-up', async ({ page, openApp }) => {
+  await openApp({ log: { guns: [buildGun()] } });
+  await pressButton(page, /^Test rifle/);
+  await pressButton(page, 'New string');
+  await pressButton(page, /^Chronograph Not connected/);
+  await pressButton(page, /FX Pocket Pro/);
+
+  await expect(
+    page.getByRole('button', { name: 'Chronograph Connected to FX Pocket Pro' }),
+  ).toBeVisible();
+});
+
 test('corrects the details of a saved string', async ({ page, openApp }) => {
   const shotString = buildShotString({ hammerSetting: '3', startPressureBar: 200 });
   await openApp({ log: { guns: [buildGun()], shotStrings: [shotString] } });
