@@ -9,12 +9,15 @@ import { shotsMissed } from './store/recording-slice';
 import { recordReading } from './store/shot-thunks';
 import { loadStorage } from './store/storage-thunks';
 import type { AppStore } from './store/types';
+import { type CloudService, createCloudService } from './sync/cloud-service';
 
 /** The long-lived objects of the app. They run outside React, so no screen has to be open. */
 export interface Services {
   dependencies: Dependencies;
   store: AppStore;
   chronographController: ChronographController;
+  /** Null in a build without a server address or a Google client id. */
+  cloudService: CloudService | null;
   dispose(): void;
 }
 
@@ -28,12 +31,16 @@ export function createServices(dependencies: Dependencies): Services {
     const lastConnectedAt = dependencies.getCurrentTimeMs();
     store.dispatch(deviceConnected({ id, name, model, lastConnectedAt }));
   });
+  const { cloud, appLifecycle } = dependencies;
+  const cloudService = cloud && createCloudService(store, cloud, appLifecycle);
   void store.dispatch(loadStorage());
   return {
     dependencies,
     store,
     chronographController,
+    cloudService,
     dispose() {
+      cloudService?.dispose();
       chronographController.dispose();
     },
   };

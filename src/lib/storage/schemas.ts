@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { accountSchema } from '../model/account';
+import { backupRecordSchema } from '../model/backup-record';
 import { gunSchema } from '../model/gun';
 import { pairedDeviceSchema } from '../model/paired-device';
 import { userProjectileSchema } from '../model/projectile';
@@ -18,12 +20,14 @@ export const COLLECTION_SCHEMAS = {
   userProjectiles: userProjectileSchema,
   sweeps: sweepSchema,
   shotStrings: shotStringSchema,
+  backupRecords: backupRecordSchema,
 };
 
 /** The slices that redux-persist stores, with one storage key per slice. */
 export const SLICE_SCHEMAS = {
   settings: settingsSchema,
   pairedDevices: z.object({ devices: z.array(pairedDeviceSchema) }),
+  account: accountSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

@@ -2,11 +2,13 @@ import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
 import { createSlicePersistence } from '../storage/slice-persistence';
 import { createWriteQueue } from '../storage/write-queue';
+import { accountSlice } from './account-slice';
 import { logChanged, reduceLog } from './log-reducer';
 import { pairedDevicesSlice } from './paired-devices-slice';
 import { recordingSlice } from './recording-slice';
 import { settingsSlice } from './settings-slice';
 import { storageSlice, writeStatusChanged } from './storage-slice';
+import { syncSlice } from './sync-slice';
 import type { AppStore, StoreDependencies, ThunkExtra } from './types';
 
 /** The store is empty, and refuses edits to the log, until `loadStorage` has succeeded. */
@@ -21,7 +23,9 @@ export function createStore(dependencies: StoreDependencies): AppStore {
     log: reduceLog,
     settings: slicePersistence.persistSlice('settings', settingsSlice.reducer),
     pairedDevices: slicePersistence.persistSlice('pairedDevices', pairedDevicesSlice.reducer),
+    account: slicePersistence.persistSlice('account', accountSlice.reducer),
     storage: storageSlice.reducer,
+    sync: syncSlice.reducer,
     recording: recordingSlice.reducer,
   };
   const store: AppStore = configureStore({

@@ -1,0 +1,93 @@
+import type { BackupRecord } from '../model/backup-record';
+import type { ShotString } from '../model/shot-string';
+import { updateBackupRecords } from '../store/backup-thunks';
+import type { AppThunk } from '../store/types';
+import { buildContribution, getFingerprint, selectIsSharing } from './contribution';
+import type { SessionManager, SessionResult } from './session-manager';
+import { buildStringUpload, getRevision, type UploadRecords } from './string-upload';
+
+export type TaskStatus = SessionResult['status'];
+export type TaskThunk = AppThunk<Promise<TaskStatus>>;
+
+const DELETED_ON_SERVER: Partial<BackupRecord> = {
+  deletionStatus: 'acknowledged',
+  acknowledgedRevision: null,
+  rejectedRevision: null,
+  contribution: null,
+};
+
+/** Stores the change that `changesByStatus` lists for `status`, if there is one. */
+function recordResponse(
+  id: string,
+  status: TaskStatus,
+  changesByStatus: Partial<Record<TaskStatus, Partial<BackupRecord>>>,
+): AppThunk<TaskStatus> {
+  return (dispatch) => {
+    const changes = status === 'gone' ? DELETED_ON_SERVER : changesByStatus[status];
+    if (changes) dispatch(updateBackupRecords([{ id, ...changes }]));
+    return status;
+  };
+}
+
+/** Acknowledges the revision that was sent, so a string edited meanwhile stays pending. */
+export function uploadString(session: SessionManager, records: UploadRecords): TaskThunk {
+  return async (dispatch, _getState, { getCurrentTimeMs }) => {
+    const revision = getRevision(records);
+    const { status } = await session.callApi((api) => api.saveString(buildStringUpload(records)));
+    const acknowledgedAt = getCurrentTimeMs();
+    return dispatch(
+      recordResponse(records.shotString.id, status, {
+        ok: { acknowledgedRevision: revision, acknowledgedAt, rejectedRevision: null },
+        rejected: { rejectedRevision: revision },
+      }),
+    );
+  };
+}
+
+export function uploadDeletion(session: SessionManager, shotStringId: string): TaskThunk {
+  return async (dispatch) => {
+    const { status } = await session.callApi((api) => api.deleteString(shotStringId));
+    return dispatch(
+      recordResponse(shotStringId, status, {
+        ok: DELETED_ON_SERVER,
+        rejected: { deletionStatus: 'rejected' },
+      }),
+    );
+  };
+}
+
+/** Sends, replaces or withdraws a contribution. While sharing is disabled it only withdraws. */
+export function updateContribution(session: SessionManager, shotString: ShotString): TaskThunk {
+  return async (dispatch, getState) => {
+    const { id, updatedAt } = shotString;
+    const sentFingerprint = getState().log.backupRecords[id]?.contribution?.fingerprint ?? null;
+    const contribution = buildContribution(shotString);
+    let fingerprint = contribution && getFingerprint(contribution);
+
+    let result: SessionResult;
+    if (fingerprint === sentFingerprint) {
+      result = { status: 'ok', data: undefined };
+    } else if (contribution && selectIsSharing(getState())) {
+      result = await session.callApi((api) => api.saveContribution(contribution));
+    } else {
+      fingerprint = null;
+      result = await session.callApi((api) => api.withdrawContribution(id));
+    }
+
+    function getChanges(
+      heldFingerprint: string | null,
+      isRejected: boolean,
+    ): Partial<BackupRecord> {
+      if (heldFingerprint === null && !selectIsSharing(getState())) return { contribution: null };
+      return {
+        contribution: { checkedUpdatedAt: updatedAt, fingerprint: heldFingerprint, isRejected },
+      };
+    }
+    return dispatch(
+      recordResponse(id, result.status, {
+        ok: getChanges(fingerprint, false),
+        rejected: getChanges(sentFingerprint, true),
+      }),
+    );
+  };
+}
