@@ -46,10 +46,11 @@ describe('loading', () => {
     const state = store.getState();
     expect(state).toMatchObject({
       settings: { language: 'fi' },
+      account: { status: 'signedIn', isSharingEnabled: true },
       storage: { unreadableRecordCount: 0 },
     });
     expect(Object.values(state.log).map((records) => Object.keys(records).length)).toEqual([
-      1, 1, 1, 1, 2,
+      1, 1, 1, 1, 2, 1,
     ]);
     expect(selectLastPairedDevice(state)?.model).toBe('FX Pocket Pro');
   });
