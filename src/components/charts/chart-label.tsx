@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import type { Point } from '../../lib/charts/plot';
 import type { ColorToken } from '../../lib/theme/palette';
@@ -12,7 +12,13 @@ interface ChartLabelProps extends Point {
   color?: ColorToken;
 }
 
-export function ChartLabel({ x, y, text, anchor, color }: ChartLabelProps): ReactElement {
+export const ChartLabel = memo(function ChartLabel({
+  x,
+  y,
+  text,
+  anchor,
+  color,
+}: ChartLabelProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <SvgText
@@ -26,4 +32,4 @@ export function ChartLabel({ x, y, text, anchor, color }: ChartLabelProps): Reac
       {text}
     </SvgText>
   );
-}
+});

@@ -1,5 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { calculateEnergyJoules } from '../../lib/analysis/energy';
 import { getShotRole } from '../../lib/analysis/shot-role';
 import { analyseShotString } from '../../lib/analysis/shot-string-analysis';
@@ -24,7 +34,34 @@ interface ShotListProps {
   children: ReactNode;
 }
 
+const ListHeaderContext = createContext<ReactNode>(null);
+
+/**
+ * The content above the rows updates in the frame of a new shot, and the rows follow at a lower
+ * priority. The header reaches FlashList through a context, because a changed prop would make it
+ * measure and lay out every row.
+ */
 export function ShotList({ shotString, order, children }: ShotListProps): ReactElement {
+  const deferredShotString = useDeferredValue(shotString);
+  return (
+    <ListHeaderContext value={children}>
+      <ShotRows shotString={deferredShotString} order={order} />
+    </ListHeaderContext>
+  );
+}
+
+function ListHeader(): ReactElement {
+  return (
+    <Column gap={CARD_GAP} style={{ paddingBottom: 4 }}>
+      {useContext(ListHeaderContext)}
+    </Column>
+  );
+}
+
+const ShotRows = memo(function ShotRows({
+  shotString,
+  order,
+}: Omit<ShotListProps, 'children'>): ReactElement {
   const { formatters } = useLocalization();
   const toggleExclusion = useToggleExclusion(shotString.id);
   const energyLimitJoules = useAppSelector(
@@ -67,11 +104,7 @@ export function ShotList({ shotString, order, children }: ShotListProps): ReactE
         renderItem={renderShot}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        ListHeaderComponent={
-          <Column gap={CARD_GAP} style={{ paddingBottom: 4 }}>
-            {children}
-          </Column>
-        }
+        ListHeaderComponent={ListHeader}
       />
       {selectedShot && (
         <ShotSheet
@@ -82,7 +115,7 @@ export function ShotList({ shotString, order, children }: ShotListProps): ReactE
       )}
     </>
   );
-}
+});
 
 function getShotKey(shot: Shot): string {
   return String(shot.index);

@@ -78,8 +78,11 @@ export function createPlot({
     right,
     top,
     bottom,
-    xTicks: horizontalAxis.tickValues.map((value) => ({ value, position: xScale(value) })),
-    yTicks: yTickValues.map((value) => ({ value, position: yScale(value) })),
+    xTicks: horizontalAxis.tickValues.map((value) => ({
+      value,
+      position: Math.round(xScale(value)),
+    })),
+    yTicks: yTickValues.map((value) => ({ value, position: Math.round(yScale(value)) })),
     getX: xScale,
     getY: (velocityMps) => yScale(velocityMps * velocityFactor),
     isVelocityVisible: (velocityMps) => Math.abs(velocityMps - centerMps) <= halfSpanMps,

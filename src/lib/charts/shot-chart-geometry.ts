@@ -22,6 +22,14 @@ export interface ShotChartGeometry {
 
 const DOT_DIAMETER_RANGE = { min: 2.5, max: 8 };
 
+const LIVE_AXIS_INCREMENT = 10;
+
+/** While recording, the axis grows in increments, so that most shots move no earlier point. */
+function getAxisLength({ shots, status }: ShotString): number {
+  if (status === 'finished') return shots.length;
+  return Math.ceil(shots.length / LIVE_AXIS_INCREMENT) * LIVE_AXIS_INCREMENT;
+}
+
 export function calculateShotChartGeometry(
   shotString: ShotString,
   size: Size,
@@ -34,7 +42,7 @@ export function calculateShotChartGeometry(
   const plot = createPlot({
     size,
     velocityFactor,
-    horizontalAxis: createShotAxis(shots.length, size.width),
+    horizontalAxis: createShotAxis(getAxisLength(shotString), size.width),
     velocitiesMps: plateau
       ? [...fittedVelocitiesMps, plateau.band.lowerMps, plateau.band.upperMps]
       : fittedVelocitiesMps,
