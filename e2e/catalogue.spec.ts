@@ -29,7 +29,7 @@ test('adds a catalogue gun to the rack', async ({ page, openApp }) => {
   await searchCatalogue(page, 'impact m3');
   await page.getByRole('radio', { name: 'Guns' }).click();
 
-  await pressButton(page, /^Impact M3/);
+  await pressButton(page, /^FX Impact M3/);
   await pressButton(page, 'Add to my rack');
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('FX Impact M3');
@@ -93,7 +93,7 @@ test('the gun screens have no accessibility violations', async ({ page, openApp 
 
   await page.getByRole('radio', { name: 'Guns' }).click();
   await expectNoAccessibilityViolations(page);
-  await pressButton(page, /^Impact M3/);
+  await pressButton(page, /^FX Impact M3/);
   await expectNoAccessibilityViolations(page);
 });
 

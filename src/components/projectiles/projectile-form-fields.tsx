@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { describeRange } from '../../lib/forms/field-schemas';
 import {
@@ -7,6 +7,7 @@ import {
 } from '../../lib/forms/projectile-form';
 import { ballisticCoefficientSchema, projectileSchema } from '../../lib/model/projectile';
 import type { UserProjectileFields } from '../../lib/store/user-projectile-thunks';
+import { CONTROL_HEIGHT } from '../../lib/theme/metrics';
 import { NOMINAL_CALIBRES } from '../../lib/units/calibre';
 import { Field } from '../forms/field';
 import { FieldPair } from '../forms/field-pair';
@@ -35,17 +36,15 @@ export function ProjectileFormFields({ control }: ProjectileFormFieldsProps): Re
           label={t('projectile.maker')}
           placeholder={t('common.optional')}
         />
-        <Field label={t('projectile.kind')}>
-          <SegmentedControl
-            label={t('projectile.kind')}
-            options={projectileSchema.shape.kind.options.map((value) => ({
-              value,
-              label: t(`projectile.kinds.${value}`),
-            }))}
-            value={kind.value}
-            onChange={kind.onChange}
-          />
-        </Field>
+        <SegmentedField
+          label={t('projectile.kind')}
+          options={projectileSchema.shape.kind.options.map((value) => ({
+            value,
+            label: t(`projectile.kinds.${value}`),
+          }))}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
       </FieldPair>
       <QuantityField
         control={control}
@@ -63,19 +62,28 @@ export function ProjectileFormFields({ control }: ProjectileFormFieldsProps): Re
           label={t('projectile.ballisticCoefficient')}
           placeholder={t('common.optional')}
         />
-        <Field label={t('projectile.dragModel')}>
-          <SegmentedControl
-            label={t('projectile.dragModel')}
-            options={ballisticCoefficientSchema.shape.dragModel.options.map((value) => ({
-              value,
-              label: value,
-            }))}
-            value={dragModel.value}
-            onChange={dragModel.onChange}
-          />
-        </Field>
+        <SegmentedField
+          label={t('projectile.dragModel')}
+          options={ballisticCoefficientSchema.shape.dragModel.options.map((value) => ({
+            value,
+            label: value,
+          }))}
+          value={dragModel.value}
+          onChange={dragModel.onChange}
+        />
       </FieldPair>
     </>
+  );
+}
+
+/** As high as the text field beside it. */
+function SegmentedField(props: ComponentProps<typeof SegmentedControl>): ReactElement {
+  return (
+    <Field label={props.label}>
+      <Column justify="center" style={{ minHeight: CONTROL_HEIGHT }}>
+        <SegmentedControl {...props} />
+      </Column>
+    </Field>
   );
 }
 

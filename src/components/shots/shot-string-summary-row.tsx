@@ -12,7 +12,7 @@ interface ShotStringSummaryRowProps extends Omit<ListRowProps, 'title' | 'traili
   shotString: ShotString;
 }
 
-/** A string's title, average and SD. `description` precedes its shot count and date. */
+/** A string's title, average and SD. `description` is a line above its shot count and date. */
 export function ShotStringSummaryRow({
   shotString,
   description,
@@ -21,15 +21,15 @@ export function ShotStringSummaryRow({
   const localization = useLocalization();
   const { t, formatters } = localization;
   const { shotCount, meanMps, standardDeviationMps } = getShotStringStatistics(shotString);
+  const countAndDate = joinDetails([
+    t('shots.count', { count: shotCount }),
+    formatters.formatDate(shotString.createdAt),
+  ]);
   return (
     <ListRow
       {...rowProps}
       title={getShotStringTitle(localization, shotString)}
-      description={joinDetails([
-        description,
-        t('shots.count', { count: shotCount }),
-        formatters.formatDate(shotString.createdAt),
-      ])}
+      description={description ? `${description}\n${countAndDate}` : countAndDate}
       trailing={
         <Column align="flex-end" gap={2}>
           <Figure

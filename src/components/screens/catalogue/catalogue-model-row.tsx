@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
+import { getModelName } from '../../../lib/forms/gun-form';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import { useLocalization } from '../../hooks/use-localization';
 import { Chevron, ListRow } from '../../ui/list-row';
@@ -11,16 +12,10 @@ interface CatalogueModelRowProps {
 
 export function CatalogueModelRow({ model, onPress }: CatalogueModelRowProps): ReactElement {
   const { formatters } = useLocalization();
-  const calibres = model.calibresMm.map((calibreMm) =>
-    formatters.formatValue('calibre', calibreMm),
-  );
   return (
     <ListRow
-      title={model.model}
-      description={joinDetails([
-        model.maker,
-        `${calibres.join(' / ')}\u00A0${formatters.quantities.calibre.symbol}`,
-      ])}
+      title={getModelName(model)}
+      description={joinDetails(model.calibresMm.map(formatters.formatCalibre))}
       trailing={<Chevron />}
       onPress={onPress}
     />

@@ -17,6 +17,7 @@ interface ComparedStringRowProps {
   entry: ComparisonEntry;
   offset: number;
   scope: AnalysisScope;
+  showsGunName: boolean;
   onPress: () => void;
 }
 
@@ -24,6 +25,7 @@ export function ComparedStringRow({
   entry: { shotString, statistics, meanEnergyJoules, usableShotCount },
   offset,
   scope,
+  showsGunName,
   onPress,
 }: ComparedStringRowProps): ReactElement {
   const localization = useLocalization();
@@ -36,7 +38,7 @@ export function ComparedStringRow({
       <SeriesBadge offset={offset} />
       <Column grow gap={2}>
         <Text weight="semibold">{getShotStringTitle(localization, shotString)}</Text>
-        <Caption>{joinDetails([gun?.name, shotString.projectile.name])}</Caption>
+        <Caption>{joinDetails([showsGunName && gun?.name, shotString.projectile.name])}</Caption>
         {isPlateauScope && usableShotCount === null ? (
           <Caption color="tertiary" weight="medium">
             {t('plateau.none')}

@@ -17,6 +17,7 @@ export function ComparisonCards({ shotStrings }: { shotStrings: ShotString[] }):
   const navigation = useNavigation();
   const [scope, setScope] = useState<AnalysisScope>('whole');
   const comparison = compareShotStrings(shotStrings, scope);
+  const hasSeveralGuns = new Set(shotStrings.map(({ gunId }) => gunId)).size > 1;
   return (
     <>
       <Card isList>
@@ -27,6 +28,7 @@ export function ComparisonCards({ shotStrings }: { shotStrings: ShotString[] }):
               entry={entry}
               offset={offset}
               scope={scope}
+              showsGunName={hasSeveralGuns}
               onPress={() =>
                 navigation.navigate('StringResult', { shotStringId: entry.shotString.id })
               }

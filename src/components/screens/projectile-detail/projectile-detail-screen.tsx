@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { findCatalogueProjectile } from '../../../lib/catalogue/catalogue';
-import { joinDetails } from '../../../lib/i18n/descriptions';
 import { useAppSelector } from '../../../lib/store/hooks';
 import { selectUserProjectile } from '../../../lib/store/log-selectors';
 import { selectProjectileShotStrings } from '../../../lib/store/projectile-selectors';
@@ -39,12 +38,7 @@ export function ProjectileDetailScreen({
   );
   return (
     <Screen
-      header={
-        <Header
-          title={projectile.name}
-          subtitle={joinDetails([isOwn && t('projectile.own'), projectile.maker])}
-        />
-      }
+      header={<Header title={t(`projectile.kinds.${projectile.kind}`)} />}
       footer={<Actions projectile={projectile} />}
     >
       <FlashList

@@ -5,14 +5,20 @@ import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { Divider } from '../../ui/divider';
 import { Statistic } from '../../ui/figure';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 
 export function ProjectileFactsCard({ projectile }: { projectile: Projectile }): ReactElement {
   const { t, formatters } = useLocalization();
-  const { source, kind, weightGr, calibreMm, ballisticCoefficient } = projectile;
+  const { source, maker, name, weightGr, calibreMm, ballisticCoefficient } = projectile;
   return (
     <Card style={{ gap: 12 }}>
+      <Column gap={2}>
+        <Text role="heading" variant="statistic">
+          {name}
+        </Text>
+        {maker !== null && <Text color="onSurfaceVariant">{maker}</Text>}
+      </Column>
       <Row align="flex-start" justify="space-between" gap={8}>
         <Statistic
           variant="headline"
@@ -20,7 +26,7 @@ export function ProjectileFactsCard({ projectile }: { projectile: Projectile }):
           value={formatters.formatValue('mass', weightGr)}
           unit={formatters.quantities.mass.symbol}
         />
-        <Chip label={t(`projectile.kinds.${kind}`)} />
+        {source === 'user' && <Chip color="primary" label={t('projectile.own')} />}
       </Row>
       <Divider />
       <Row wrap justify="space-between" gap={12}>
