@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildGun, buildShotString } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
@@ -72,6 +73,20 @@ test('saves the chosen string of a file with several', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();
   expect(await getImportedShots(page)).toMatchObject([{ velocityMps: 250 }]);
+});
+
+test('scrolls to the missing projectile on a small phone', async ({ page, controls }) => {
+  const gun = buildGun({ id: randomUUID(), name: 'New rifle' });
+  await controls.app.mergeLog({ guns: [gun] });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.reload();
+  await pressButton(page, /New rifle/);
+  await pressButton(page, 'Import a string');
+  await chooseFile(page, '280 m/s\n0 m/s');
+
+  await pressButton(page, 'Save string');
+
+  await expect(page.getByText('Choose a pellet or slug.')).toBeInViewport();
 });
 
 test('accepts another file after refusing a workbook', async ({ page }) => {

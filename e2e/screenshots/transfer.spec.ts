@@ -93,7 +93,9 @@ test('log file', async ({ page, openApp, controls, captureScreen, t }) => {
   const log = createSampleLog();
   const file = await createLogFile(log, TEST_TIME_MS);
   const mergeRow = page.getByRole('button', { name: t('logFile.merge') });
-  await openApp({ log: { guns: log.guns } });
+  await openApp({
+    log: { guns: log.guns, shotStrings: log.shotStrings.filter(({ isBest }) => isBest) },
+  });
   await page.getByRole('tab', { name: t('tabs.settings') }).click();
   await mergeRow.scrollIntoViewIfNeeded();
   await captureScreen('log-file');

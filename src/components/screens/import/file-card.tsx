@@ -41,7 +41,7 @@ export function FileCard({ onParse }: FileCardProps): ReactElement {
   return (
     <Card style={{ gap: 14 }}>
       <Row gap={12} align="flex-start">
-        <Icon name="file-delimited-outline" size={28} color="primary" />
+        <Icon name="file-table-outline" size={28} color="primary" />
         <Column grow gap={2}>
           <Text role="heading" variant="title">
             {t('import.fileTitle')}

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider, type UseFormReturn } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import type { ImportDetails, ImportFormValues } from '../../../lib/forms/import-form';
 import { createPreviewShotString } from '../../../lib/import/preview-shot-string';
 import type { Gun } from '../../../lib/model/gun';
 import { useAppDispatch } from '../../../lib/store/hooks';
 import { addImportedShotString } from '../../../lib/store/shot-string-thunks';
+import { CARD_GAP } from '../../../lib/theme/metrics';
 import { SetupFields } from '../../forms/setup-fields';
 import { TextField } from '../../forms/text-field';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScrollContent } from '../../ui/screen';
-import { useShowSnackbar } from '../../ui/snackbar-provider';
+import { Column } from '../../ui/stack';
 import { ImportPreview } from './import-preview';
 import { getSelectedShotString, getVelocityUnit, type ImportSource } from './import-source';
 import { SourceFields } from './source-fields';
@@ -35,7 +38,8 @@ export function ReviewStep({
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
-  const showSnackbar = useShowSnackbar();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [fieldsOffsetY, setFieldsOffsetY] = useState(0);
   const { shots } = getSelectedShotString(source);
   const unit = getVelocityUnit(source);
   const preview = useMemo(() => unit && createPreviewShotString(shots, unit), [shots, unit]);
@@ -50,8 +54,8 @@ export function ReviewStep({
   }
 
   // The form scrolls to an invalid text field by focusing it, but the picker takes no focus.
-  function reportHiddenError({ projectile }: FieldErrors<ImportFormValues>): void {
-    if (projectile?.message) showSnackbar({ message: projectile.message });
+  function scrollToProjectileError({ projectile }: FieldErrors<ImportFormValues>): void {
+    if (projectile) scrollViewRef.current?.scrollTo({ y: fieldsOffsetY });
   }
 
   return (
@@ -62,23 +66,34 @@ export function ReviewStep({
           icon="check"
           label={t('import.save')}
           disabled={!preview}
-          onPress={form.handleSubmit(saveShotString, reportHiddenError)}
+          onPress={() => void form.handleSubmit(saveShotString, scrollToProjectileError)()}
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <SourceFields source={source} onChange={onSourceChange} />
-        {unit && preview && (
+        {unit && preview ? (
           <FormProvider {...form}>
             <ImportPreview shotString={preview} sourceUnit={unit} />
-            <SetupFields calibreMm={gun.calibreMm} />
-            <TextField
-              control={form.control}
-              name="label"
-              label={t('common.name')}
-              placeholder={t('common.optional')}
-            />
+            <Column
+              gap={CARD_GAP}
+              onLayout={({ nativeEvent }) => setFieldsOffsetY(nativeEvent.layout.y)}
+            >
+              <SetupFields calibreMm={gun.calibreMm} />
+              <TextField
+                control={form.control}
+                name="label"
+                label={t('common.name')}
+                placeholder={t('common.optional')}
+              />
+            </Column>
           </FormProvider>
+        ) : (
+          <EmptyState
+            illustration="chart-line"
+            title={t('import.noUnitTitle')}
+            message={t('import.noUnitMessage')}
+          />
         )}
       </ScrollContent>
     </Screen>

@@ -32,7 +32,7 @@ export function SourceFields({ source, onChange }: SourceFieldsProps): ReactElem
     <>
       <Row gap={8}>
         <Icon
-          name={fileName === null ? 'clipboard-text-outline' : 'file-delimited-outline'}
+          name={fileName === null ? 'clipboard-text-outline' : 'file-table-outline'}
           color="onSurfaceVariant"
         />
         <Text weight="medium" style={{ flex: 1 }}>

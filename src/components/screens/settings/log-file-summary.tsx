@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { MergeResult } from '../../../lib/store/merge-log';
 import { useLocalization } from '../../hooks/use-localization';
 import { Divider } from '../../ui/divider';
 import { Statistic } from '../../ui/figure';
-import { Column, Row } from '../../ui/stack';
+import { Row } from '../../ui/stack';
 import { Caption, Text } from '../../ui/text';
 
 const COLLECTIONS = ['guns', 'shotStrings', 'sweeps', 'userProjectiles'] as const;
@@ -21,24 +22,32 @@ export function LogFileSummary({ result }: { result: MergeResult }): ReactElemen
   return (
     <>
       {collections.map((collection) => (
-        <Column key={collection} gap={4}>
+        <Fragment key={collection}>
           <Divider />
-          <Text role="heading" weight="semibold" style={{ marginTop: 8 }}>
-            {t(`logFile.collections.${collection}`)}
-          </Text>
-          <Row wrap style={{ columnGap: 24 }}>
-            {COUNT_NAMES.filter((name) => result[collection][name] > 0).map((name) => (
-              <Statistic
-                key={name}
-                label={t(`logFile.counts.${name}`)}
-                value={formatters.formatNumber(result[collection][name])}
-                color={name === 'addedCount' || name === 'updatedCount' ? 'primary' : undefined}
-              />
-            ))}
+          <Row wrap gap={8}>
+            <Text role="heading" variant="title" weight="medium">
+              {t(`logFile.collections.${collection}`)}
+            </Text>
+            <Row wrap style={styles.counts}>
+              {COUNT_NAMES.filter((name) => result[collection][name] > 0).map((name) => (
+                <View key={name} style={styles.count}>
+                  <Statistic
+                    label={t(`logFile.counts.${name}`)}
+                    value={formatters.formatNumber(result[collection][name])}
+                    color={name === 'addedCount' || name === 'updatedCount' ? 'primary' : undefined}
+                  />
+                </View>
+              ))}
+            </Row>
           </Row>
-        </Column>
+        </Fragment>
       ))}
       {hasSkippedRecords && <Caption>{t('logFile.skippedHint')}</Caption>}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { flexShrink: 1, marginLeft: 'auto', columnGap: 12 },
+  count: { minWidth: 72 },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { BallisticsFigure } from '../../../lib/export/ballistics-figures';
 import { useLocalization } from '../../hooks/use-localization';
 import { ChipButton } from '../../ui/chip';
@@ -28,7 +29,7 @@ export function ExportFigureRow({ figure, isCopied, onCopy }: ExportFigureRowPro
   const label = t(LABEL_KEYS[name]);
   if (value === null) {
     return (
-      <Column accessible style={ROW_STYLE}>
+      <Column accessible justify="center" style={styles.row}>
         <Caption>{label}</Caption>
         <Text>
           {t(
@@ -43,7 +44,7 @@ export function ExportFigureRow({ figure, isCopied, onCopy }: ExportFigureRowPro
 
   const digits = formatters.formatNumber(value, fractionDigits);
   return (
-    <Row gap={8} style={ROW_STYLE}>
+    <Row gap={8} style={styles.row}>
       <Column grow>
         <Statistic
           label={label}
@@ -63,4 +64,4 @@ export function ExportFigureRow({ figure, isCopied, onCopy }: ExportFigureRowPro
   );
 }
 
-const ROW_STYLE = { paddingVertical: 6 };
+const styles = StyleSheet.create({ row: { minHeight: 52, paddingVertical: 2 } });
