@@ -43,12 +43,14 @@ interface EnergyLimitLineProps {
   plot: Plot;
   energyLimitJoules: number;
   weightGr: number;
+  labelAnchor?: 'start' | 'end';
 }
 
 export function EnergyLimitLine({
   plot,
   energyLimitJoules,
   weightGr,
+  labelAnchor = 'start',
 }: EnergyLimitLineProps): ReactElement | null {
   const { colors } = useAppTheme();
   const { t, formatters } = useLocalization();
@@ -66,9 +68,9 @@ export function EnergyLimitLine({
         strokeDasharray="8 3"
       />
       <ChartLabel
-        x={plot.left + 4}
+        x={labelAnchor === 'start' ? plot.left + 4 : plot.right - 4}
         y={y < plot.top + 12 ? y + 14 : y - 5}
-        anchor="start"
+        anchor={labelAnchor}
         color="tertiary"
         text={t('energyLimit.chartLabel', { limit })}
       />

@@ -4,6 +4,7 @@ import type { SweepAnalysis } from '../../lib/analysis/sweep-analysis';
 import { isSameSetting } from '../../lib/analysis/sweep-settings';
 import { createDotsPath, createLinePath } from '../../lib/charts/paths';
 import type { Size } from '../../lib/charts/plot';
+import { findEnergyLimitY } from '../../lib/charts/shot-chart-geometry';
 import {
   calculateSweepChartGeometry,
   type SweepChartGeometry,
@@ -27,6 +28,8 @@ import { EnergyLimitLine, VerticalMarker } from './chart-markers';
 import { PointTooltip } from './point-tooltip';
 
 const BAND_LABEL_WIDTH = 60;
+const LIMIT_LABEL_WIDTH = 100;
+const LABEL_HEIGHT = 24;
 
 interface SweepChartProps {
   analysis: SweepAnalysis;
@@ -75,6 +78,12 @@ function SweepPlot({
     points.find(({ step }) => value !== undefined && isSameSetting(step.settingValue, value)),
   );
   const ringedPoint = selectedPoint ?? currentPoint;
+  const { weightGr } = sweep.projectile;
+  const limitY =
+    energyLimitJoules === null ? null : findEnergyLimitY(plot, energyLimitJoules, weightGr);
+  // The limit's label moves to the right end where the rising curve would cross it.
+  const isLimitLabelAtEnd =
+    limitY !== null && points.some(({ x, y }) => x < plot.left + LIMIT_LABEL_WIDTH && y < limitY);
   return (
     <ChartGestures
       points={points}
@@ -82,12 +91,13 @@ function SweepPlot({
     >
       <Svg {...size}>
         <ChartAxes plot={plot} />
-        <TuningBand {...geometry} />
+        <TuningBand geometry={geometry} limitLabelY={isLimitLabelAtEnd ? limitY : null} />
         {energyLimitJoules !== null && (
           <EnergyLimitLine
             plot={plot}
             energyLimitJoules={energyLimitJoules}
-            weightGr={sweep.projectile.weightGr}
+            weightGr={weightGr}
+            labelAnchor={isLimitLabelAtEnd ? 'end' : 'start'}
           />
         )}
         {kneePoint && (
@@ -130,12 +140,21 @@ function SweepPlot({
   );
 }
 
-function TuningBand({ plot, band, kneePoint }: SweepChartGeometry): ReactElement | null {
+interface TuningBandProps {
+  geometry: SweepChartGeometry;
+  /** Where the energy limit is labelled at the right end. The band's label yields to it. */
+  limitLabelY: number | null;
+}
+
+function TuningBand({ geometry, limitLabelY }: TuningBandProps): ReactElement | null {
+  const { plot, band, kneePoint } = geometry;
   const { colors } = useAppTheme();
   const { t } = useLocalization();
   if (!band || !kneePoint) return null;
   // The label moves left of the knee marker where the marker would cross it.
   const labelEndX = plot.right - kneePoint.x < BAND_LABEL_WIDTH ? kneePoint.x : plot.right;
+  const labelY = (band.top + band.bottom) / 2 + 4;
+  const isLabelVisible = limitLabelY === null || Math.abs(labelY - limitLabelY) > LABEL_HEIGHT;
   return (
     <G>
       <Rect
@@ -145,13 +164,15 @@ function TuningBand({ plot, band, kneePoint }: SweepChartGeometry): ReactElement
         height={band.bottom - band.top}
         fill={createTint(colors.primary)}
       />
-      <ChartLabel
-        x={labelEndX - 6}
-        y={(band.top + band.bottom) / 2 + 4}
-        anchor="end"
-        color="primary"
-        text={t('sweepChart.band')}
-      />
+      {isLabelVisible && (
+        <ChartLabel
+          x={labelEndX - 6}
+          y={labelY}
+          anchor="end"
+          color="primary"
+          text={t('sweepChart.band')}
+        />
+      )}
     </G>
   );
 }

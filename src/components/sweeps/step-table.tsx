@@ -108,13 +108,14 @@ function StepRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: 4 },
+  row: { paddingRight: 2 },
   target: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingLeft: 16,
+    paddingRight: 4,
     paddingVertical: 10,
   },
   badge: {

@@ -25,7 +25,8 @@ interface DisplayFactors {
 
 const AXIS_PADDING_RATIO = 0.07;
 const POINTS_PER_SETTING_TICK = 48;
-const DOT_DIAMETER_RANGE = { min: 4, max: 9 };
+const CAP_WIDTH_PER_DOT_DIAMETER = 1.5;
+const DOT_DIAMETER_RANGE = { min: 4, max: 8 };
 
 /** Runs from the first setting to the last, so that more hammer is always to the right. */
 function createSettingAxis(settings: readonly number[], width: number): HorizontalAxis {
@@ -81,7 +82,9 @@ export function calculateSweepChartGeometry(
     plot,
     points,
     dotDiameter,
-    errorBarsPath: points.map((point) => createErrorBarPath(point, plot, dotDiameter)).join(''),
+    errorBarsPath: points
+      .map((point) => createErrorBarPath(point, plot, dotDiameter * CAP_WIDTH_PER_DOT_DIAMETER))
+      .join(''),
     kneePoint: knee.status === 'found' ? points[knee.stepNumber - 1] : undefined,
     band: band && { top: plot.getY(band.upperMps), bottom: plot.getY(band.lowerMps) },
   };

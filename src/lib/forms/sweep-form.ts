@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { Localization } from '../i18n/localization';
 import { isInRange, SHOTS_PER_STEP_RANGE } from '../model/limits';
-import { type Projectile, projectileSchema } from '../model/projectile';
+import type { Projectile } from '../model/projectile';
 import { type SettingOrder, type Sweep, type SweepParameter, sweepSchema } from '../model/sweep';
-import { createOptionalLabelSchema } from './field-schemas';
 import { createOptionalPressureSchema } from './pressure-schemas';
+import { createSetupFormSchema } from './shot-string-form';
 import { createSettingSchema } from './sweep-step-form';
 
 export type SweepFormValues = Pick<
@@ -38,18 +38,15 @@ function createFieldSchemas(
 ): FieldSchemas {
   const { t } = localization;
   const isHammerSweep = parameter === 'hammer';
+  const { shape } = createSetupFormSchema(localization, { ...defaults, startPressureBar: null });
   const ignoredSchema = z.string().transform(() => null);
   return {
-    projectile: projectileSchema
-      .nullable()
-      .pipe(z.custom<Projectile>(Boolean, t('sweepSetup.projectileRequired'))),
+    projectile: shape.projectile,
     settingOrder: sweepSchema.shape.settingOrder.transform((order) =>
       isHammerSweep ? order : 'ascending',
     ),
-    hammerSetting: isHammerSweep ? ignoredSchema : createOptionalLabelSchema(localization),
-    regulatorPressureBar: isHammerSweep
-      ? createOptionalPressureSchema(localization, defaults.regulatorPressureBar)
-      : ignoredSchema,
+    hammerSetting: isHammerSweep ? ignoredSchema : shape.hammerSetting,
+    regulatorPressureBar: isHammerSweep ? shape.regulatorPressureBar : ignoredSchema,
     shotsPerStep: z
       .string()
       .transform(Number)

@@ -76,7 +76,7 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
         repeatedStep ? (
           <Button
             icon="plus"
-            label={t('sweepStep.reopen')}
+            label={t('nextStep.reopen', { setting: describeStep(repeatedStep) })}
             onPress={() => reopenStep(repeatedStep)}
           />
         ) : (

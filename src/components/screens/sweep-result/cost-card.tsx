@@ -31,17 +31,26 @@ function getGainCell({ formatters }: Localization, row: CostRow): Cell {
   };
 }
 
+/** The difference of the two rounded estimates, so that the displayed figures add up. */
+function roundEstimatedShotsLost({
+  estimatedShotsLost,
+  estimatedShotsPerFill,
+}: CostRow): number | null {
+  if (estimatedShotsLost === null || estimatedShotsPerFill === null) return null;
+  return Math.round(estimatedShotsPerFill + estimatedShotsLost) - Math.round(estimatedShotsPerFill);
+}
+
 /** A measured loss takes precedence over an estimated one. */
 function getShotsLostCell({ t, formatters }: Localization, row: CostRow): Cell {
-  const { shotsLost, estimatedShotsLost, estimatedShotsPerFill } = row;
-  const lostCount = shotsLost ?? estimatedShotsLost;
+  const { shotsLost, estimatedShotsPerFill } = row;
+  const lostCount = shotsLost ?? roundEstimatedShotsLost(row);
   const detail =
     estimatedShotsPerFill === null
       ? undefined
       : t('sweepCost.shotsPerFill', { shotCount: formatters.formatNumber(estimatedShotsPerFill) });
   if (lostCount === null) return { text: '—', detail };
   const text = (shotsLost === null ? '≈' : '') + formatters.formatNumber(lostCount);
-  return { text, detail, color: Math.round(lostCount) > 0 ? 'error' : undefined };
+  return { text, detail, color: lostCount > 0 ? 'error' : undefined };
 }
 
 /** What each step past the knee gains in velocity and energy, and loses in shots per fill. */
@@ -60,7 +69,7 @@ export function CostCard({ analysis }: { analysis: SweepAnalysis }): ReactElemen
     !(isCompact && hasShotsLost) && {
       title: t('statistics.average'),
       getCell: (row) => ({
-        text: formatters.formatValue('velocity', curve[row.stepNumber - 1]?.meanMps ?? null),
+        text: formatters.formatQuantity('velocity', curve[row.stepNumber - 1]?.meanMps ?? null),
       }),
     },
     { title: t('sweepCost.gained'), getCell: (row) => getGainCell(localization, row) },

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeProjectile, describeTune, joinDetails } from '../../../lib/i18n/descriptions';
 import { formatSetting, getSweepTitle } from '../../../lib/i18n/sweep-descriptions';
 import { useAppSelector } from '../../../lib/store/hooks';
@@ -13,10 +14,11 @@ import { EnergyLimitBanner } from '../../shots/shot-warnings';
 import { StepsSheet } from '../../sweeps/steps-sheet';
 import { useResumeSweep } from '../../sweeps/use-resume-sweep';
 import { Banner } from '../../ui/banner';
-import { Button, ButtonRow } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { Row } from '../../ui/stack';
 import { Caption } from '../../ui/text';
 import { ConclusionCard } from './conclusion-card';
 import { CostCard } from './cost-card';
@@ -62,12 +64,13 @@ export function SweepResultScreen({ navigation, route }: ScreenProps<'SweepResul
       }
       footer={
         knee.status === 'found' ? (
-          <ButtonRow>
+          <Row gap={10}>
             <Button
               variant="secondary"
               icon="format-list-numbered"
               label={t('sweep.steps')}
               onPress={() => setIsStepsSheetOpen(true)}
+              style={styles.stepsButton}
             />
             <Button
               icon="plus"
@@ -75,8 +78,9 @@ export function SweepResultScreen({ navigation, route }: ScreenProps<'SweepResul
                 setting: formatSetting(localization, sweep, knee.settingValue),
               })}
               onPress={() => setUpString(knee.settingValue)}
+              style={styles.newStringButton}
             />
-          </ButtonRow>
+          </Row>
         ) : (
           <Button icon="play-outline" {...continueAction} />
         )
@@ -119,3 +123,6 @@ export function SweepResultScreen({ navigation, route }: ScreenProps<'SweepResul
     </Screen>
   );
 }
+
+// The main button is wider, because its label includes a setting with its unit.
+const styles = StyleSheet.create({ stepsButton: { flex: 1 }, newStringButton: { flex: 2 } });

@@ -12,10 +12,12 @@ import { QuantityField } from '../../forms/text-field';
 import { useDiscardGuard } from '../../forms/use-discard-guard';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
+import { ChronographRow } from '../../recording/chronograph-row';
 import { ResumeBanner } from '../../recording/resume-banner';
 import { SettingField } from '../../sweeps/setting-field';
 import { SweepFields } from '../../sweeps/sweep-fields';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { Screen, ScrollContent } from '../../ui/screen';
@@ -100,6 +102,9 @@ export function SweepSetupScreen({ navigation, route }: ScreenProps<'SweepSetup'
           label={t('setup.startPressure')}
           hint={t('sweepSetup.startPressureHint')}
         />
+        <Card isList>
+          <ChronographRow />
+        </Card>
       </ScrollContent>
       {discardSheet}
     </Screen>
