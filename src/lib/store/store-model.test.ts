@@ -1,9 +1,17 @@
 import fc from 'fast-check';
+import { createInMemoryServer } from '../../../dev/in-memory-server/in-memory-server';
 import { buildGun, buildShotString, buildSweep } from '../../../test/builders';
 import { createTestStore, loadTestStore, type TestStore } from '../../../test/create-test-store';
 import { createMemoryStorage } from '../../../test/memory-storage';
+import {
+  restartTestPhone,
+  runTimers,
+  startSignedInPhone,
+  type TestPhone,
+} from '../../../test/start-test-phone';
 import type { Log } from '../model/log';
 import type { Reading } from '../model/reading';
+import { buildStringUpload, getUploadRecords } from '../sync/string-upload';
 import { deleteShotString, UNDO_TIMEOUT_MS, undoDeletion, type Deletion } from './deletion-thunks';
 import { selectLog, selectRecordingShotString, selectVisibleShotStrings } from './log-selectors';
 import { mergeLog } from './merge-log';
@@ -128,28 +136,54 @@ const OPERATIONS = {
   },
 } satisfies Record<string, Operation>;
 
-type OperationName = keyof typeof OPERATIONS;
+type SyncScenario = Scenario & TestPhone;
 
-const operationName = fc.oneof(
-  { weight: 3, arbitrary: fc.constantFrom(...(Object.keys(OPERATIONS) as OperationName[])) },
-  { weight: 1, arbitrary: fc.constant<OperationName>('fireShot') },
-);
-const operationList = fc.array(fc.tuple(operationName, fc.nat(100)), {
-  maxLength: 80,
-  size: 'max',
-});
+const { toggleWriteFailure, restartApp, ...EDIT_OPERATIONS } = OPERATIONS;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+const SERVER_FAULTS = [
+  { isRefusingConnections: true },
+  { isDroppingResponses: true },
+  { delayMs: 1000 },
+  { delayMs: 60_000 },
+  ...[400, 401, 429, 500].map((status) => ({ getForcedStatus: () => status })),
+];
+
+const SYNC_OPERATIONS = {
+  ...EDIT_OPERATIONS,
+  injectServerFault: ({ server }, choice) =>
+    Object.assign(server.switches, SERVER_FAULTS[choice % SERVER_FAULTS.length]),
+  async repairServer({ server, getAccount, signIn, cloudService }) {
+    Object.assign(server.switches, createInMemoryServer().switches);
+    if (getAccount().status === 'expired') await signIn();
+    cloudService.retryBackup();
+  },
+  restoreBackup: ({ cloudService }) => cloudService.requestRestore(),
+  /** Abandons the request in flight. Unlike `restartApp`, it loses no write. */
+  async restartServices(scenario) {
+    await scenario.store.dispatch(flushWrites());
+    jest.clearAllTimers();
+    Object.assign(scenario, await restartTestPhone(scenario), { lastDeletion: undefined });
+  },
+} satisfies Record<string, (scenario: SyncScenario, choice: number) => unknown>;
+
+function generateOperationList<Name extends string>(operations: Record<Name, unknown>) {
+  const operationName = fc.oneof(
+    { weight: 3, arbitrary: fc.constantFrom(...(Object.keys(operations) as Name[])) },
+    { weight: 1, arbitrary: fc.constant('fireShot' as const) },
+  );
+  return fc.array(fc.tuple(operationName, fc.nat(100)), { maxLength: 80, size: 'max' });
+}
+
+function createModel() {
+  return { expectedShots: {}, unconfirmedHistory: [{}], readingCount: 0 };
+}
 
 test('no sequence of operations loses or duplicates a stored shot', async () => {
-  const property = fc.asyncProperty(operationList, async (operations) => {
+  const property = fc.asyncProperty(generateOperationList(OPERATIONS), async (operations) => {
     jest.clearAllTimers();
     const scenario: Scenario = {
       ...(await createTestStore({ guns: [buildGun()] })),
-      expectedShots: {},
-      unconfirmedHistory: [{}],
-      readingCount: 0,
+      ...createModel(),
     };
     for (const [name, choice] of operations) {
       scenario.clock.nowMs += 1;
@@ -164,4 +198,33 @@ test('no sequence of operations loses or duplicates a stored shot', async () => 
     }
   });
   await fc.assert(property, { seed: 20270111, numRuns: 300 });
+});
+
+test('no sequence of sync failures changes a shot or leaves the backup incomplete', async () => {
+  const property = fc.asyncProperty(generateOperationList(SYNC_OPERATIONS), async (operations) => {
+    jest.clearAllTimers();
+    const phone = await startSignedInPhone();
+    const scenario: SyncScenario = { ...phone, ...createModel(), clock: { nowMs: Date.now() } };
+    for (const [name, choice] of operations) {
+      await SYNC_OPERATIONS[name](scenario, choice);
+      await runTimers(1);
+      expect(readVisibleShots(scenario)).toEqual(scenario.expectedShots);
+    }
+
+    SYNC_OPERATIONS.finishRecording(scenario);
+    // The first pass may still receive the 400 or 401 of a delayed request.
+    for (let pass = 0; pass < 2; pass++) {
+      await SYNC_OPERATIONS.repairServer(scenario);
+      await runTimers(60_000);
+    }
+    expect(readVisibleShots(scenario)).toEqual(scenario.expectedShots);
+    const state = scenario.store.getState();
+    const uploads = selectVisibleShotStrings(state).map(
+      (shotString) => buildStringUpload(getUploadRecords(state.log, shotString)).shotString,
+    );
+    expect(scenario.server.getUserData()?.shotStrings).toEqual(
+      new Map(uploads.map((upload) => [upload.id, upload])),
+    );
+  });
+  await fc.assert(property, { seed: 20270111, numRuns: 100 });
 });

@@ -11,15 +11,12 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/stack';
 import { Caption, Text } from '../../ui/text';
 
-/** Returns null while signed out, offline or loading, after an error, and for a user projectile. */
+/** Returns null while signed out, offline or loading, and after an error. */
 function useCommunityFigure(projectileId: string): CommunityFigure | null {
   const { cloudService } = useServices();
   const [loaded, setLoaded] = useState<{ projectileId: string; figure: CommunityFigure | null }>();
   const canLoad = useAppSelector(
-    (state) =>
-      selectIsSignedIn(state) &&
-      selectSyncActivity(state).isConnected &&
-      !state.log.userProjectiles[projectileId],
+    (state) => selectIsSignedIn(state) && selectSyncActivity(state).isConnected,
   );
   useEffect(() => {
     if (!canLoad) return;
