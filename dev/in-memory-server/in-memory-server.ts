@@ -15,10 +15,18 @@ export interface ServerSwitches {
 export interface InMemoryServer {
   handleRequest(request: Request): Promise<Response>;
   switches: ServerSwitches;
+  resetSwitches(): void;
   /** Every request so far, including the refused ones. */
   requests: ParsedRequest[];
   getUserData(accountId?: string): UserData | undefined;
 }
+
+const DEFAULT_SWITCHES: ServerSwitches = {
+  delayMs: 0,
+  isRefusingConnections: false,
+  isDroppingResponses: false,
+  getForcedStatus: () => undefined,
+};
 
 async function parseRequest(request: Request): Promise<ParsedRequest> {
   const text = await request.text();
@@ -41,12 +49,7 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> 
 export function createInMemoryServer(): InMemoryServer {
   const data: ServerData = { usersByIdToken: new Map(), idTokensBySessionToken: new Map() };
   const requests: ParsedRequest[] = [];
-  const switches: ServerSwitches = {
-    delayMs: 0,
-    isRefusingConnections: false,
-    isDroppingResponses: false,
-    getForcedStatus: () => undefined,
-  };
+  const switches = { ...DEFAULT_SWITCHES };
 
   return {
     async handleRequest(request) {
@@ -60,6 +63,9 @@ export function createInMemoryServer(): InMemoryServer {
       return response;
     },
     switches,
+    resetSwitches() {
+      Object.assign(switches, DEFAULT_SWITCHES);
+    },
     requests,
     getUserData: (accountId = DEFAULT_ACCOUNT_ID) =>
       data.usersByIdToken.get(`test-account:${accountId}`),

@@ -99,6 +99,13 @@ test('account', async ({ page, openApp, controls, captureScreen, t, apiUrl }) =>
   await startSignIn(page, t);
   await page.getByRole('dialog').waitFor();
   await captureScreen('profile-other-user');
+  await page.unrouteAll();
+  await pressButton(page, t('signIn.otherUserAction'));
+  await pressButton(page, t('deleteAccount.action'));
+  await page.getByRole('textbox').fill('DELETE');
+  await deleteButton.click();
+  await page.getByText(t('deleteAccount.deleted')).waitFor();
+  await captureScreen('profile-account-deleted');
 });
 
 test('community', async ({ page, openApp, captureScreen, t, apiUrl }) => {

@@ -32,7 +32,9 @@ describe("with React Native's Request and Response, which have no streams", () =
       sweep: null,
       userProjectile: null,
     });
-    const fetch = jest.fn(async (_request: Request) => new polyfill.Response('', { status: 204 }));
+    const fetch = jest.fn<Promise<Response>, [Request]>(
+      async () => new polyfill.Response('', { status: 204 }),
+    );
     expect(await createSessionApi(fetch).saveString(upload)).toEqual({ status: 'ok' });
     const [request] = fetch.mock.calls[0]!;
     expect(request).toBeInstanceOf(polyfill.Request);

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createInMemoryServer } from '../../../dev/in-memory-server/in-memory-server';
 import { buildGun, buildShotString, buildSweep } from '../../../test/builders';
 import { createTestStore, loadTestStore, type TestStore } from '../../../test/create-test-store';
 import { createMemoryStorage } from '../../../test/memory-storage';
@@ -153,7 +152,7 @@ const SYNC_OPERATIONS = {
   injectServerFault: ({ server }, choice) =>
     Object.assign(server.switches, SERVER_FAULTS[choice % SERVER_FAULTS.length]),
   async repairServer({ server, getAccount, signIn, cloudService }) {
-    Object.assign(server.switches, createInMemoryServer().switches);
+    server.resetSwitches();
     if (getAccount().status === 'expired') await signIn();
     cloudService.retryBackup();
   },

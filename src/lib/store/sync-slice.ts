@@ -1,8 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { restoreRequested, signedIn } from './account-slice';
+import { accountDeleted, restoreRequested, signedIn, signedOut } from './account-slice';
 
+/** The progress of a sign-in, or the latest event that left the user signed out. */
 export type SignInStatus =
-  'idle' | 'signingIn' | 'confirmingUser' | 'cancelled' | 'failed' | 'serverUnavailable';
+  | 'idle'
+  | 'signingIn'
+  | 'confirmingUser'
+  | 'cancelled'
+  | 'failed'
+  | 'serverUnavailable'
+  | 'accountDeleted'
+  | 'requiredForDeletion';
 
 /** The activity of sign-in and of the sync worker. It is not stored. */
 export interface SyncActivity {
@@ -42,6 +50,12 @@ export const syncSlice = createSlice({
       .addCase(signedIn, (state) => {
         state.signInStatus = 'idle';
         state.restoredCount = null;
+      })
+      .addCase(signedOut, (state) => {
+        state.signInStatus = 'idle';
+      })
+      .addCase(accountDeleted, (state) => {
+        state.signInStatus = 'accountDeleted';
       })
       .addCase(restoreRequested, (state) => {
         state.restoredCount = null;

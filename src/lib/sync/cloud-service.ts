@@ -2,19 +2,18 @@ import { type CommunityFigure, createApiClient } from '../api/api-client';
 import type { AppLifecycle, CloudDependencies } from '../dependencies';
 import { restoreRequested, signedOut } from '../store/account-slice';
 import { clearRejections, forgetAccount } from '../store/backup-thunks';
-import { connectivityChanged } from '../store/sync-slice';
+import { connectivityChanged, signInStatusChanged } from '../store/sync-slice';
 import type { AppStore } from '../store/types';
 import { watchFinishedRecordings } from './contribution';
 import { createSessionManager } from './session-manager';
 import { createSignInFlow, type SignInFlow } from './sign-in-flow';
 import { startSyncWorker } from './sync-worker';
 
-export type AccountDeletionOutcome = 'deleted' | 'sessionExpired' | 'failed';
-
 export interface CloudService extends SignInFlow {
   /** Takes effect at once, also offline. */
   signOut(): void;
-  deleteAccount(): Promise<AccountDeletionOutcome>;
+  /** Resolves to true only if the server has confirmed the deletion. */
+  deleteAccount(): Promise<boolean>;
   requestRestore(): void;
   /** Retries the failed and the pending strings now. */
   retryBackup(): void;
@@ -56,10 +55,11 @@ export function createCloudService(
 
     async deleteAccount() {
       const { status } = await session.callApi((api) => api.deleteAccount());
-      if (status !== 'ok') return status === 'unauthorized' ? 'sessionExpired' : 'failed';
+      if (status === 'unauthorized') store.dispatch(signInStatusChanged('requiredForDeletion'));
+      if (status !== 'ok') return false;
       store.dispatch(forgetAccount());
       void session.endSession();
-      return 'deleted';
+      return true;
     },
 
     requestRestore() {

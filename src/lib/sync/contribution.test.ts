@@ -111,6 +111,18 @@ test('an exclusion that leaves four shots withdraws the contribution', async () 
   expect(getContributions(phone)).toEqual([]);
 });
 
+test('an exclusion withdraws a contribution whose response was lost', async () => {
+  const phone = await startSharingPhone();
+  phone.server.switches.isDroppingResponses = true;
+  const id = await phone.recordString();
+  await runTimers(2000);
+  expect(getContributions(phone)).toHaveLength(1);
+  phone.server.switches.isDroppingResponses = false;
+  await phone.applyThunk(toggleShotExclusion(id, 1));
+  await runTimers(4000);
+  expect(getContributions(phone)).toEqual([]);
+});
+
 test('an exclusion while sharing is disabled withdraws the contribution', async () => {
   const phone = await startSharingPhone();
   const id = await phone.recordString(SIX_VELOCITIES_MPS);

@@ -65,11 +65,12 @@ export function updateContribution(session: SessionManager, shotString: ShotStri
     let fingerprint = contribution && getFingerprint(contribution);
 
     let result: SessionResult;
-    if (fingerprint === sentFingerprint) {
-      result = { status: 'ok', data: undefined };
-    } else if (contribution && selectIsSharing(getState())) {
+    if (contribution && selectIsSharing(getState())) {
       result = await session.callApi((api) => api.saveContribution(contribution));
+    } else if (contribution && fingerprint === sentFingerprint) {
+      result = { status: 'ok', data: undefined };
     } else {
+      // Also without `sentFingerprint`: the response to an earlier contribution may have been lost.
       fingerprint = null;
       result = await session.callApi((api) => api.withdrawContribution(id));
     }

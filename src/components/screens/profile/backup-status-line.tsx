@@ -18,6 +18,8 @@ const APPEARANCES: Record<BackupStatus, { icon: IconName; color: ColorToken }> =
   idle: { icon: 'cloud-check-outline', color: 'primary' },
 };
 
+const INCOMPLETE_APPEARANCE = { icon: 'cloud-outline', color: 'onSurfaceVariant' } as const;
+
 function describeBackup({ t, formatters }: Localization, summary: BackupSummary): string {
   const { pendingCount, lastBackupAt, finishedCount } = summary;
   if (pendingCount > 0) return t('backup.pending', { count: pendingCount });
@@ -31,14 +33,21 @@ export function BackupStatusLine({ onRetry }: { onRetry: () => void }): ReactEle
   const { t } = localization;
   const status = useAppSelector(selectBackupStatus);
   const summary = useAppSelector(selectBackupSummary);
-  const { icon, color } = APPEARANCES[status];
+  const isIncomplete = status === 'idle' && summary.failedCount > 0;
+  const { icon, color } = isIncomplete ? INCOMPLETE_APPEARANCE : APPEARANCES[status];
   return (
     <>
       <Row gap={12}>
         <Icon name={icon} color={color} />
         <Column grow accessible role="status">
-          <Text weight="semibold">{describeBackup(localization, summary)}</Text>
-          <Caption>{t(`backup.${status}`)}</Caption>
+          {status === 'restoring' ? (
+            <Text weight="semibold">{t('backup.restoring')}</Text>
+          ) : (
+            <>
+              <Text weight="semibold">{describeBackup(localization, summary)}</Text>
+              <Caption>{t(`backup.${status}`)}</Caption>
+            </>
+          )}
         </Column>
       </Row>
       {status === 'serverUnavailable' && (

@@ -11,7 +11,6 @@ import { useLocalization } from '../../hooks/use-localization';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
-import { useShowSnackbar } from '../../ui/snackbar-provider';
 import { Text } from '../../ui/text';
 
 interface DeleteAccountSheetProps {
@@ -25,7 +24,6 @@ export function DeleteAccountSheet({
 }: DeleteAccountSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const showSnackbar = useShowSnackbar();
   const [hasFailed, setHasFailed] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createDeleteAccountSchema(localization)),
@@ -33,10 +31,8 @@ export function DeleteAccountSheet({
   });
   const deleteAccount = handleSubmit(async () => {
     setHasFailed(false);
-    const outcome = await cloudService.deleteAccount();
-    // The other two outcomes end the session, which unmounts this sheet.
-    if (outcome === 'failed') setHasFailed(true);
-    else showSnackbar({ message: t(`deleteAccount.${outcome}`) });
+    // A deletion or a 401 ends the session, which unmounts this sheet.
+    setHasFailed(!(await cloudService.deleteAccount()));
   });
   return (
     <Sheet

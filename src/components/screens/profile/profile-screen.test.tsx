@@ -1,18 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { createInMemoryServer } from '../../../../dev/in-memory-server/in-memory-server';
-import { buildGun, buildShotString } from '../../../../test/builders';
+import { buildShotString } from '../../../../test/builders';
+import { openProfile } from '../../../../test/open-profile';
 import { advanceTime, renderApp } from '../../../../test/render-app';
-
-async function openProfile(stringCount = 2) {
-  const server = createInMemoryServer();
-  const shotStrings = Array.from({ length: stringCount }, () => buildShotString());
-  const app = await renderApp({
-    log: { guns: [buildGun()], shotStrings },
-    dependencies: { handleRequest: server.handleRequest },
-  });
-  await app.press('Profile', 'tab');
-  return { ...app, server, signIn: () => app.press('Sign in with Google') };
-}
 
 async function submitAccountDeletion(confirmation: string, status?: number) {
   const app = await openProfile();
@@ -139,11 +128,16 @@ test('keeps the account unless DELETE is typed', async () => {
 
 test('deletes the account and signs out', async () => {
   const { server } = await submitAccountDeletion('DELETE');
-  expect(screen.getByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Account deleted/)).toBeOnTheScreen();
   expect(server.getUserData()).toBeUndefined();
 });
 
 test('reports a failed account deletion', async () => {
   await submitAccountDeletion('DELETE', 503);
   expect(screen.getByText('Could not delete your account')).toBeOnTheScreen();
+});
+
+test('asks for a sign-in when the session expires during account deletion', async () => {
+  await submitAccountDeletion('DELETE', 401);
+  expect(screen.getByText('Sign in again to delete your account.')).toBeOnTheScreen();
 });

@@ -37,6 +37,19 @@ function SignInOutcomeBanner({ status }: { status: SignInStatus }): ReactElement
           message={t(`signIn.${status}Message`)}
         />
       );
+    case 'accountDeleted':
+      return (
+        <Banner color="primary" icon="check-circle-outline" title={t('deleteAccount.deleted')} />
+      );
+    case 'requiredForDeletion':
+      return (
+        <Banner
+          color="error"
+          icon="alert-circle-outline"
+          title={t('deleteAccount.failedTitle')}
+          message={t('deleteAccount.sessionExpired')}
+        />
+      );
     default:
       return null;
   }
