@@ -1,7 +1,4 @@
-import cloud from './locales/en/cloud.json';
-import core from './locales/en.json';
-
-const en = { ...core, ...cloud };
+import en from './locales/en.json';
 
 export const RESOURCES = { en: { translation: en } };
 
