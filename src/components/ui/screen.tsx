@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../lib/theme/metrics';
 import { useAppTheme } from '../hooks/use-app-theme';
+import { FormScrollView } from './form-scroll-view';
 import { WriteFailureBanner } from './write-failure-banner';
 
 interface ScreenProps {
@@ -47,13 +48,9 @@ interface ScrollContentProps {
 /** The scrolling body of a screen, with the screen margin and the gap between cards. */
 export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[LIST_CONTENT_STYLE, styles.scrollContent]}
-    >
+    <FormScrollView ref={ref} contentContainerStyle={[LIST_CONTENT_STYLE, styles.scrollContent]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

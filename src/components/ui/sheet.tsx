@@ -1,9 +1,16 @@
-import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -13,6 +20,7 @@ import { CARD_GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../lib/theme/metr
 import { useAndroidBack } from '../hooks/use-android-back';
 import { useAppTheme } from '../hooks/use-app-theme';
 import { useLocalization } from '../hooks/use-localization';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { SheetHostContext } from './sheet-host';
 import { Row } from './stack';
@@ -50,6 +58,9 @@ export function Sheet({
   const [opacity] = useState(() => new Animated.Value(0));
   const isFullHeight = layout === 'fullHeight';
   useAndroidBack(onClose);
+  // `KeyboardAvoidingView` misses a keyboard that opened before it mounted, which would cover the
+  // sheet. A layout effect runs before the portal mounts a field with `autoFocus`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => registerSheet?.(), [registerSheet]);
   useEffect(() => {
     const options = { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: false };
@@ -99,12 +110,9 @@ export function Sheet({
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={layout === 'content' && styles.content}
-            >
+            <FormScrollView contentContainerStyle={layout === 'content' && styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

@@ -1,0 +1,31 @@
+import { render } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Portal, ThemeProvider } from 'react-native-paper';
+import { LocalizationContext } from '../src/components/hooks/use-localization';
+import { createI18n } from '../src/lib/i18n/create-i18n';
+import { UNIT_PRESETS } from '../src/lib/model/settings';
+import { createAppTheme } from '../src/lib/theme/app-theme';
+import { createFormatters } from '../src/lib/units/formatters';
+
+const theme = createAppTheme(false);
+const localization = {
+  t: createI18n('en').t,
+  formatters: createFormatters('en', UNIT_PRESETS.metric),
+};
+
+function Providers({ children }: { children: ReactNode }) {
+  return (
+    <ThemeProvider theme={theme}>
+      <LocalizationContext value={localization}>
+        <Portal.Host>{children}</Portal.Host>
+      </LocalizationContext>
+    </ThemeProvider>
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Renders a shared component with the theme, English texts and a portal host, but no store. */
+export function renderInProviders(element: ReactElement) {
+  render(element, { wrapper: Providers });
+}
