@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_LABEL_LENGTH } from '../../lib/model/limits';
 import { useAppTheme } from '../hooks/use-app-theme';
@@ -17,6 +17,20 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { colors } = useAppTheme();
   const { t } = useLocalization();
+  // In a sheet, `value` arrives through the portal one commit late. A native input that rendered
+  // the previous value would revert the keystroke and move the caret, so the text is local state.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChange(nextText);
+  }
+
   return (
     <Row
       gap={10}
@@ -27,19 +41,19 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close"
           color="onSurfaceVariant"
           label={t('common.clearSearch')}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </Row>

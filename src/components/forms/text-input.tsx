@@ -1,6 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps,
+} from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../lib/theme/metrics';
+import { createTint } from '../../lib/theme/palette';
 import { FONT_FAMILIES, TYPE_SCALE } from '../../lib/theme/typography';
 import { useAppTheme } from '../hooks/use-app-theme';
 
@@ -13,7 +19,10 @@ export function TextInput({
   return (
     <NativeTextInput
       placeholderTextColor={colors.onSurfaceVariant}
-      selectionColor={colors.primary}
+      // Android fills a selection with this colour as given; iOS derives a translucent fill.
+      selectionColor={Platform.OS === 'android' ? createTint(colors.primary) : colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={TYPE_SCALE.title.maxScale}
       {...inputProps}
