@@ -1,30 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { CONTROL_RADIUS } from '../../lib/theme/metrics';
 import { createTint } from '../../lib/theme/palette';
 import { FONT_FAMILIES, TYPE_SCALE } from '../../lib/theme/typography';
 import { useAppTheme } from '../hooks/use-app-theme';
+import { useIsVoiceOverEnabled } from '../hooks/use-is-voice-over-enabled';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
-import type { Option } from '../ui/segmented-control';
-import { Field, type FieldProps, useInputBoxStyle } from './field';
-
-interface DropdownFieldProps<Value> extends FieldProps {
-  options: Option<Value>[];
-  value: Value | null;
-  placeholder?: string;
-  onChange: (value: Value) => void;
-}
+import { Field, useInputBoxStyle } from './field';
+import { type OptionFieldProps, OptionSheetField } from './option-sheet-field';
 
 /** A choice among a handful of options. */
-export function DropdownField<Value extends string>({
+export function DropdownField<Value extends string>(props: OptionFieldProps<Value>): ReactElement {
+  // The library wraps its menu in one accessible view, whose options VoiceOver cannot reach.
+  return useIsVoiceOverEnabled() ? <OptionSheetField {...props} /> : <MenuField {...props} />;
+}
+
+function MenuField<Value extends string>({
   options,
   value,
   placeholder = '',
   onChange,
   ...fieldProps
-}: DropdownFieldProps<Value>): ReactElement {
+}: OptionFieldProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const boxStyle = useInputBoxStyle(fieldProps.errorMessage !== undefined);
   const selectedLabel = options.find((option) => option.value === value)?.label;
@@ -65,5 +64,11 @@ export function DropdownField<Value extends string>({
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   text: { fontSize: TYPE_SCALE.title.fontSize },
-  menu: { borderRadius: CONTROL_RADIUS, borderWidth: 1, overflow: 'hidden' },
+  menu: {
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+    overflow: 'hidden',
+    // The library adds Android's status bar height to a position that, edge to edge, includes it.
+    transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }],
+  },
 });

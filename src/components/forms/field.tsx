@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT } from '../../lib/theme/metrics';
 import { useAppTheme } from '../hooks/use-app-theme';
+import { useVoiceOverAnnouncement } from '../hooks/use-voice-over-announcement';
 import { Column } from '../ui/stack';
 import { Caption, Text } from '../ui/text';
 
@@ -18,6 +19,7 @@ export function Field({
   errorMessage,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useVoiceOverAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <Column gap={6}>
       <Text weight="medium" color="onSurfaceVariant">

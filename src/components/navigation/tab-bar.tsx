@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { createTint } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
 import { useLocalization } from '../hooks/use-localization';
@@ -16,12 +16,19 @@ const TABS = [
   { name: 'Profile', labelKey: 'tabs.profile', icon: 'account-outline' },
 ] as const;
 
+/** iOS has no trait for `tablist` or `tab`. VoiceOver recognises tabs by their `tabbar` parent. */
+const TAB_BAR_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
   const { t } = useLocalization();
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE}
+      collapsable={false}
       style={[
         styles.bar,
         {

@@ -5,6 +5,7 @@ import { createTint } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
 import { useIsCompact } from '../hooks/use-is-compact';
 import { useLocalization } from '../hooks/use-localization';
+import { useVoiceOverAnnouncement } from '../hooks/use-voice-over-announcement';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
@@ -35,6 +36,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useAppTheme();
   const { t } = useLocalization();
+  useVoiceOverAnnouncement(color === 'primary' ? undefined : title);
   const isActionBelow = useIsCompact() || onDismiss !== undefined;
   const actionButton = action && <Button variant="text" {...action} style={styles.action} />;
   return (
