@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useAppSelector } from '../../lib/store/hooks';
@@ -11,6 +12,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   const theme = useMemo(() => createAppTheme(isDark), [isDark]);
+  // The native root view, visible before a screen is drawn, otherwise ignores the app's theme.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
   return (
     <PaperThemeProvider theme={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
