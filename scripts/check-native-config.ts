@@ -46,6 +46,12 @@ function checkIosProject(directory: string): void {
   const infoPlist = readFileSync(path.join(directory, 'Kneepoint/Info.plist'), 'utf8');
   assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g)?.sort(), EXPECTED_IOS_USAGE_KEYS);
   assert.match(infoPlist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  assert.match(infoPlist, /<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+  // CoreBluetooth throws on a state restoration identifier without this background mode.
+  assert.match(infoPlist, /UIBackgroundModes<\/key>\s*<array>\s*<string>bluetooth-central</);
+
+  const privacyManifestPath = path.join(directory, 'Kneepoint/PrivacyInfo.xcprivacy');
+  assert.match(readFileSync(privacyManifestPath, 'utf8'), /NSPrivacyCollectedDataTypeUserID/);
 
   for (const language of LANGUAGES) {
     const stringsPath = path.join(
@@ -67,7 +73,7 @@ async function checkNativeConfig(): Promise<void> {
 
     await checkAndroidProject(path.join(directory, 'android'));
     checkIosProject(path.join(directory, 'ios'));
-    console.log('The Android and iOS projects have the expected permissions and storage settings.');
+    console.log('The Android and iOS projects have the expected settings.');
   } finally {
     rmSync(directory, { recursive: true });
   }
