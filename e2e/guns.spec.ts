@@ -122,7 +122,7 @@ test('corrects the details of a saved string', async ({ page, openApp }) => {
   const shotString = buildShotString({ hammerSetting: '3', startPressureBar: 200 });
   await openApp({ log: { guns: [buildGun()], shotStrings: [shotString] } });
   await pressButton(page, /^Test rifle/);
-  await pressButton(page, /^Hammer 3/);
+  await pressButton(page, /^Hammer\s3/);
   await pressButton(page, 'More actions');
   await pressButton(page, 'Edit details');
   await expectNoAccessibilityViolations(page);

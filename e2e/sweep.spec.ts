@@ -75,7 +75,9 @@ test('records a regulator sweep in psi and fps', async ({ page, openApp, t }) =>
   await recordSteps(page, t, '1600', [820, 870, 900, 910, 913]);
 
   await expect(page.getByRole('heading', { name: '1800 psi' })).toBeVisible();
-  await expect(page.getByText('Past this setting, more pressure adds only 3.0 fps.')).toBeVisible();
+  await expect(
+    page.getByText('Past this setting, more pressure adds at most 3.0 fps.'),
+  ).toBeVisible();
   await pressButton(page, 'Steps');
   await expect(page.getByText('+0.500 fps per psi')).toBeVisible();
   await pressButton(page, 'Close');
@@ -103,7 +105,9 @@ test('finds the knee of a sweep that the chronograph replays', async ({
   await expectNoAccessibilityViolations(page);
   await pressButton(page, 'Finish');
 
-  await expect(page.getByText('Past this setting, more hammer adds only 1.4 m/s.')).toBeVisible();
+  await expect(
+    page.getByText('Past this setting, more hammer adds at most 1.4 m/s.'),
+  ).toBeVisible();
 });
 
 test('resumes a sweep at its current step after a reload', async ({ page, openApp, t }) => {
@@ -119,7 +123,7 @@ test('resumes a sweep at its current step after a reload', async ({ page, openAp
 
   await expect(page.getByText('Hammer −1', { exact: true })).toBeVisible();
   await expect(page.getByText('2 of 3')).toBeVisible();
-  await expect(getChart(page)).toHaveAccessibleName(/2 steps/);
+  await expect(getChart(page)).toHaveAccessibleName(/2\ssteps/);
 });
 
 test('has no accessibility violation in the list, forms and sheets', async ({ page, openApp }) => {
@@ -133,7 +137,7 @@ test('has no accessibility violation in the list, forms and sheets', async ({ pa
     ['Back', /^Hammer sweep/, 'Steps'],
     ['Actions for Hammer 2', 'Correct this step'],
     ['Save', 'Close', 'More actions', 'Edit sweep'],
-    ['Back', 'More actions', 'Continue sweep', 'Next step', 'Add a label or pressures'],
+    ['Back', 'More actions', 'Continue sweep', 'Next step', 'Add pressures', 'Add a label'],
   ]) {
     for (const name of buttonNames) await pressButton(page, name);
     await expectNoAccessibilityViolations(page);

@@ -71,7 +71,7 @@ test('typing while disconnected', async ({ page, openApp, controls, captureScree
   await pressButton(page, t('common.close'));
   await controls.chronograph.setAdapterState('poweredOff');
   await captureScreen('live-string-bluetooth-off');
-  await pressButton(page, new RegExp(`^${t('shots.number', { index: 6 })} ·`));
+  await pressButton(page, new RegExp(`^${t('shots.number', { index: 6 })} ·`.replace(/ /g, '\\s')));
   await captureScreen('shot-actions');
   await pressButton(page, t('shots.correct'));
   await captureScreen('shot-correction');

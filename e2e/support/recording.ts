@@ -21,5 +21,5 @@ export function getStatistic(page: Page, text: string): Locator {
 }
 
 export function getShotRow(page: Page, index: number): Locator {
-  return page.getByRole('button', { name: new RegExp(`^Shot ${index} ·`) });
+  return page.getByRole('button', { name: new RegExp(`^Shot\\s${index}\\s·`) });
 }

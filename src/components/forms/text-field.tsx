@@ -46,7 +46,7 @@ export function TextField<Input extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          style={inputProps.multiline && styles.multiline}
+          style={[inputProps.multiline && styles.multiline, inputProps.style]}
         />
         {suffix ? <Text color="onSurfaceVariant">{suffix}</Text> : null}
       </Row>

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import type { Gun } from '../../lib/model/gun';
 import type { ShotString } from '../../lib/model/shot-string';
-import { selectLastPairedDevice } from '../../lib/store/paired-devices-slice';
 import { useLocalization } from '../hooks/use-localization';
 import { useServices } from '../hooks/use-services';
 import { ShotList } from '../shots/shot-list';
@@ -15,6 +14,7 @@ import { ManualEntryPanel } from './manual-entry-panel';
 import { NoticeBanners } from './notice-banners';
 import { RecordingHeader } from './recording-header';
 import { useRecordingFeedback } from './use-recording-feedback';
+import { useResumeChronograph } from './use-resume-chronograph';
 
 interface RecordingLayoutProps {
   gun: Gun;
@@ -48,13 +48,10 @@ export function RecordingLayout({
   children,
 }: RecordingLayoutProps): ReactElement {
   const { t } = useLocalization();
-  const { dependencies, chronographController, store } = useServices();
+  const { dependencies } = useServices();
   useRecordingFeedback(shotString, gun, shotsPerStep);
   useFocusEffect(useCallback(() => dependencies.screenLock.keepAwake(), [dependencies]));
-  useEffect(() => {
-    const device = selectLastPairedDevice(store.getState());
-    if (device) void chronographController.resume(device);
-  }, [chronographController, store]);
+  useResumeChronograph();
 
   return (
     <Screen

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { analyseShotString } from '../../lib/analysis/shot-string-analysis';
-import { describeProjectile, getShotStringTitle, joinDetails } from '../../lib/i18n/descriptions';
+import {
+  describeProjectile,
+  getShotStringDate,
+  getShotStringTitle,
+  joinDetails,
+} from '../../lib/i18n/descriptions';
 import type { ShotString } from '../../lib/model/shot-string';
 import { ShotStringSparkline } from '../charts/shot-string-sparkline';
 import { useIsCompact } from '../hooks/use-is-compact';
@@ -39,7 +44,7 @@ export function ShotStringCard({
       <Caption>
         {joinDetails([
           describeProjectile(localization, shotString.projectile),
-          formatters.formatDate(shotString.createdAt),
+          getShotStringDate(localization, shotString),
         ])}
       </Caption>
       <Row gap={8} align="flex-end" justify="space-between" style={styles.figures}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getShotStringStatistics } from '../../lib/analysis/shot-string-analysis';
-import { getShotStringTitle, joinDetails } from '../../lib/i18n/descriptions';
+import { getShotStringDate, getShotStringTitle, joinDetails } from '../../lib/i18n/descriptions';
 import type { ShotString } from '../../lib/model/shot-string';
 import { useLocalization } from '../hooks/use-localization';
 import { Figure } from '../ui/figure';
@@ -23,7 +23,7 @@ export function ShotStringSummaryRow({
   const { shotCount, meanMps, standardDeviationMps } = getShotStringStatistics(shotString);
   const countAndDate = joinDetails([
     t('shots.count', { count: shotCount }),
-    formatters.formatDate(shotString.createdAt),
+    getShotStringDate(localization, shotString),
   ]);
   return (
     <ListRow

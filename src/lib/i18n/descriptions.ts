@@ -7,9 +7,20 @@ type TuneSettings = Pick<ShotString, 'hammerSetting' | 'regulatorPressureBar'>;
 
 const PLAIN_NUMBER_PATTERN = /^-?\d+[.,]\d+$/;
 
-/** Joins the present parts of a subtitle: "5.5 mm · 125 bar". */
+const NO_BREAK_SPACE = '\u00A0';
+/** A part of this length fits on one line of the narrowest screen, also in large text. */
+const MAX_UNBREAKABLE_LENGTH = 18;
+
+function preventLineBreaks(part: string): string {
+  return part.length <= MAX_UNBREAKABLE_LENGTH ? part.replace(/ /g, NO_BREAK_SPACE) : part;
+}
+
+/**
+ * Joins the present parts of a subtitle: "5.5 mm · 125 bar". A line breaks neither inside a short
+ * part nor after a separator.
+ */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(` ·${NO_BREAK_SPACE}`);
 }
 
 /** "JSB Exact Jumbo Heavy 18.13 gr". */
@@ -45,4 +56,14 @@ export function getShotStringTitle(localization: Localization, shotString: ShotS
     describeTune(localization, shotString) ||
     localization.formatters.formatDateTime(shotString.createdAt)
   );
+}
+
+/** The date to show beside the title, or null where the title is itself the date. */
+export function getShotStringDate(
+  localization: Localization,
+  shotString: ShotString,
+): string | null {
+  return shotString.label || describeTune(localization, shotString)
+    ? localization.formatters.formatDate(shotString.createdAt)
+    : null;
 }

@@ -2,7 +2,7 @@ import { MAX_SHOTS_PER_STRING } from '../model/limits';
 import type { Reading } from '../model/reading';
 import type { Shot, ShotString } from '../model/shot-string';
 import { commitLogChange } from './commit-log-change';
-import { selectRecordingShotString } from './log-selectors';
+import { selectRecordingShotString, selectSweepSteps } from './log-selectors';
 import { readingNotRecorded, shotStringContinued } from './recording-slice';
 import { createRecord, editRecord, getRecord } from './records';
 import {
@@ -11,11 +11,25 @@ import {
   isPlausibleVelocity,
   switchRecording,
 } from './shot-string-records';
-import type { AppThunk } from './types';
+import type { AppThunk, RootState } from './types';
 
 export type RecordShotOutcome =
   | { status: 'recorded'; shotStringId: string; shot: Shot }
   | { status: 'duplicate' | 'notRecording' };
+
+/**
+ * An end pressure was read before the new shot. The start pressure of a reopened step is stale
+ * too once a later step has drawn air from the same fill.
+ */
+function getPressuresAfterShot(
+  state: RootState,
+  { sweepStep, createdAt, startPressureBar }: ShotString,
+): Pick<ShotString, 'startPressureBar' | 'endPressureBar'> {
+  const hasLaterStep =
+    sweepStep !== null &&
+    selectSweepSteps(state, sweepStep.sweepId).some((step) => step.createdAt > createdAt);
+  return { startPressureBar: hasLaterStep ? null : startPressureBar, endPressureBar: null };
+}
 
 function appendShot(fields: Omit<Shot, 'index' | 'excluded'>): AppThunk<RecordShotOutcome> {
   return (dispatch, getState, dependencies) => {
@@ -28,7 +42,8 @@ function appendShot(fields: Omit<Shot, 'index' | 'excluded'>): AppThunk<RecordSh
 
     if (current.shots.length < MAX_SHOTS_PER_STRING) {
       const shot = createShot(current.shots.length + 1, fields);
-      const edited = editRecord(current, { shots: [...current.shots, shot] }, nowMs);
+      const pressures = getPressuresAfterShot(getState(), current);
+      const edited = editRecord(current, { ...pressures, shots: [...current.shots, shot] }, nowMs);
       dispatch(commitLogChange({ saved: { shotStrings: [edited] } }));
       return { status: 'recorded', shotStringId: current.id, shot };
     }

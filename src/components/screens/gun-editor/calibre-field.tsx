@@ -40,7 +40,7 @@ function CalibreChoice({ choicesMm }: { choicesMm: number[] }): ReactElement {
         placeholder={t('gunEditor.chooseCalibre')}
         options={[...options, { value: CUSTOM_OPTION_VALUE, label: t('gunEditor.otherCalibre') }]}
         value={isCustom ? CUSTOM_OPTION_VALUE : field.value || null}
-        errorMessage={isCustom ? undefined : fieldState.error?.message}
+        errorMessage={fieldState.invalid && !isCustom ? t('gunEditor.calibreRequired') : undefined}
         onChange={selectOption}
       />
       {isCustom && (

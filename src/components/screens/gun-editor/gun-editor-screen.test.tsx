@@ -29,7 +29,8 @@ describe('Gun editor', () => {
   it('requires a name and a calibre', async () => {
     const { press } = await openNewGun();
     await press('Save');
-    expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
+    expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose the gun’s calibre.')).toBeOnTheScreen();
   });
 
   it('adds one gun when Save is pressed twice', async () => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
@@ -12,6 +11,7 @@ import { Divider } from '../../ui/divider';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { PinnedContent } from '../../ui/pinned-content';
+import { SearchResultList } from '../../ui/search-result-list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -37,13 +37,10 @@ export function ModelPickerSheet({
       <PinnedContent>
         <SearchField label={t('gunEditor.searchModels')} value={query} onChange={setQuery} />
       </PinnedContent>
-      <FlashList
-        // A new query starts at the top of its results.
-        key={name}
+      <SearchResultList
+        query={query}
         data={searchModels({ query, calibreMm: null })}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         renderItem={({ item: model }) => (
           <ListRow
             title={getModelName(model)}

@@ -136,3 +136,33 @@ test('saves one string after a double tap on Save', async () => {
 
   expect(getImportedShotStrings()).toHaveLength(1);
 });
+
+describe('a file with two strings', () => {
+  async function saveFirstString() {
+    const app = await openImport();
+    await app.chooseFile('Shot,Speed (m/s)\n1,280\n2,281\nShot,Speed (m/s)\n1,250');
+    await app.press('Save string');
+    await app.press('Back');
+    return app;
+  }
+
+  test('offers the second string after the first is saved', async () => {
+    const { press, getImportedShotStrings } = await saveFirstString();
+
+    await press('Save string');
+
+    expect(
+      getImportedShotStrings()
+        .map(({ shots }) => shots.length)
+        .sort(),
+    ).toEqual([1, 2]);
+  });
+
+  test('closes without a question after the first is saved', async () => {
+    const { press } = await saveFirstString();
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'New string' })).toBeOnTheScreen();
+  });
+});

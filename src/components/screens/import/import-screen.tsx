@@ -39,7 +39,8 @@ function ImportSteps({ gun }: { gun: Gun }): ReactElement {
   });
   const { isDirty: hasPastedText } = pasteForm.formState;
   const { isDirty: hasEditedDetails } = detailsForm.formState;
-  const { discardSheet } = useDiscardGuard(source !== null || hasPastedText || hasEditedDetails);
+  const hasUnsavedSource = source ? source.savedIndexes.length === 0 : hasPastedText;
+  const { discardSheet } = useDiscardGuard(hasUnsavedSource || hasEditedDetails);
 
   const header = (
     <Header

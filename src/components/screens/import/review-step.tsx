@@ -15,9 +15,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { useShowSnackbar } from '../../ui/snackbar-provider';
 import { Column } from '../../ui/stack';
 import { ImportPreview } from './import-preview';
-import { getSelectedShotString, getVelocityUnit, type ImportSource } from './import-source';
+import {
+  advanceImportSource,
+  getSelectedShotString,
+  getVelocityUnit,
+  type ImportSource,
+} from './import-source';
 import { SourceFields } from './source-fields';
 
 interface ReviewStepProps {
@@ -38,6 +44,7 @@ export function ReviewStep({
   const navigation = useNavigation<ScreenProps<'Import'>['navigation']>();
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
+  const showSnackbar = useShowSnackbar();
   const scrollViewRef = useRef<ScrollView>(null);
   const [fieldsOffsetY, setFieldsOffsetY] = useState(0);
   const { shots } = getSelectedShotString(source);
@@ -50,7 +57,14 @@ export function ReviewStep({
     const shotStringId = dispatch(
       addImportedShotString({ ...details, gunId: gun.id, shots: preview.shots }),
     );
-    navigation.replace('StringResult', { shotStringId });
+    const nextSource = advanceImportSource(source);
+    if (!nextSource) return navigation.replace('StringResult', { shotStringId });
+
+    // This screen stays in the stack, so that Back leads to the remaining strings.
+    form.reset({ ...form.getValues(), label: '' });
+    onSourceChange(nextSource);
+    navigation.navigate('StringResult', { shotStringId });
+    showSnackbar({ message: t('import.moreStrings') });
   }
 
   // The form scrolls to an invalid text field by focusing it, but the picker takes no focus.

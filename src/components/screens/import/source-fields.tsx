@@ -45,11 +45,14 @@ export function SourceFields({ source, onChange }: SourceFieldsProps): ReactElem
           label={t('import.stringChoice')}
           options={shotStrings.map((shotString, index) => ({
             value: String(index),
-            label: t('import.stringOption', {
-              number: index + 1,
-              total: shotStrings.length,
-              count: shotString.shots.length,
-            }),
+            label: joinDetails([
+              t('import.stringOption', {
+                number: index + 1,
+                total: shotStrings.length,
+                count: shotString.shots.length,
+              }),
+              source.savedIndexes.includes(index) && t('import.savedOption'),
+            ]),
           }))}
           value={String(source.selectedIndex)}
           onChange={(index) => onChange({ ...source, selectedIndex: Number(index) })}

@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildShots } from '../../../../test/builders';
 import { advanceTime } from '../../../../test/render-app';
-import { fillField, KNEE_MEANS_MPS, renderLiveSweep } from '../../../../test/render-sweep';
+import {
+  fillField,
+  KNEE_MEANS_MPS,
+  renderLiveSweep,
+  renderSweep,
+} from '../../../../test/render-sweep';
 import { MAX_SHOTS_PER_STRING, MAX_STEPS_PER_SWEEP } from '../../../lib/model/limits';
 import { addManualShot } from '../../../lib/store/shot-thunks';
 import type { AppStore } from '../../../lib/store/types';
@@ -77,7 +82,7 @@ test('carries the end pressure over to the next step', async () => {
   const { press, getSteps } = await renderLiveSweep({ steps: { 1: { startPressureBar: 250 } } });
   await press('Next step');
 
-  fillField('End pressure of this step (bar)', '240');
+  fillField('End pressure (bar)', '240');
   await press('Start step');
 
   expect(getSteps().slice(1)).toMatchObject([{ endPressureBar: 240 }, { startPressureBar: 240 }]);
@@ -128,4 +133,48 @@ test('changes to Live string when a step exceeds the shot limit', async () => {
 
   expect(screen.getByText('Continued in a new string')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next step' })).not.toBeOnTheScreen();
+});
+
+test('hides the optional fields of Next step in a sweep that does not use them', async () => {
+  const { press } = await renderLiveSweep();
+
+  await press('Next step');
+
+  expect(screen.queryByLabelText(/End pressure|Refilled to|Step label/)).not.toBeOnTheScreen();
+});
+
+test('shows the pressure fields of Next step once any step has a pressure', async () => {
+  const { press } = await renderLiveSweep({ steps: { 0: { startPressureBar: 250 } } });
+
+  await press('Next step');
+
+  expect(screen.getByLabelText('End pressure (bar)')).toBeOnTheScreen();
+});
+
+describe('a reopened step with pressures', () => {
+  const pressures = { startPressureBar: 250, endPressureBar: 240 };
+
+  test('warns that another shot clears its air use', async () => {
+    await renderLiveSweep({ steps: { 1: pressures } });
+
+    expect(screen.getByText(/clears this step’s air use/)).toBeOnTheScreen();
+  });
+
+  test('loses only its end pressure to a new shot when it was fired last', async () => {
+    const { store, getSteps } = await renderLiveSweep({ steps: { 1: pressures } });
+
+    await addShot(store, 265);
+
+    expect(getSteps()[1]).toMatchObject({ startPressureBar: 250, endPressureBar: null });
+  });
+
+  test('loses both pressures to a new shot when a later step has used air', async () => {
+    const { store, getSteps } = await renderSweep({
+      steps: { 0: { ...pressures, status: 'recording', createdAt: 0 } },
+    });
+
+    await addShot(store, 250);
+
+    expect(getSteps()[0]).toMatchObject({ startPressureBar: null, endPressureBar: null });
+  });
 });

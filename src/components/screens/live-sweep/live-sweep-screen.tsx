@@ -18,6 +18,7 @@ import { StepsSheet } from '../../sweeps/steps-sheet';
 import { Button, ButtonRow } from '../../ui/button';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { useShowSnackbar } from '../../ui/snackbar-provider';
+import { Caption } from '../../ui/text';
 import { LiveCurveCard } from './live-curve-card';
 import { NextStepSheet } from './next-step-sheet';
 import { StepProgress } from './step-progress';
@@ -110,6 +111,7 @@ export function LiveSweepScreen({
         }
       >
         <StepProgress analysis={analysis} step={step} />
+        {step.endPressureBar !== null && <Caption>{t('liveSweep.airUseWarning')}</Caption>}
         {!isKeypadOpen && lastShot && <LastShot shotString={step} shot={lastShot} />}
         {!isKeypadOpen &&
           !lastShot &&

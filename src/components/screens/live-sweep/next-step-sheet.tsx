@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { createNextStepSchema, getNextStepInput } from '../../../lib/forms/sweep-step-form';
 import { describeShot } from '../../../lib/i18n/shot-descriptions';
 import { describeSetting } from '../../../lib/i18n/sweep-descriptions';
@@ -10,12 +11,15 @@ import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectSweepSteps } from '../../../lib/store/log-selectors';
 import type { StepShotString } from '../../../lib/store/sweep-steps';
 import { reopenSweepStep, startNextStep, updateSweepStep } from '../../../lib/store/sweep-thunks';
-import { QuantityField, TextField } from '../../forms/text-field';
+import { FONT_FAMILIES } from '../../../lib/theme/typography';
 import { useLocalization } from '../../hooks/use-localization';
 import { SettingField } from '../../sweeps/setting-field';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
+import { Column } from '../../ui/stack';
+import { Caption } from '../../ui/text';
+import { NextStepDetails } from './next-step-details';
 
 interface NextStepSheetProps {
   sweep: Sweep;
@@ -30,9 +34,6 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
   const { t } = localization;
   const dispatch = useAppDispatch();
   const steps = useAppSelector((state) => selectSweepSteps(state, sweep.id));
-  const [areDetailsShown, setAreDetailsShown] = useState(
-    step.startPressureBar !== null || step.endPressureBar !== null,
-  );
   const [repetition, setRepetition] = useState<{ stepId: string; settingText: string }>();
   const options = { parameter: sweep.parameter, step, steps };
   const defaultValues = getNextStepInput(localization, options);
@@ -90,6 +91,7 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
         parameter={sweep.parameter}
         autoFocus={defaultValues.settingValue === ''}
         onSubmitEditing={() => submitForm()}
+        style={styles.setting}
       />
       {repeatedStep ? (
         <Banner
@@ -99,43 +101,16 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
           message={t('nextStep.repeatedMessage')}
         />
       ) : (
-        <Banner
-          color="primary"
-          icon="record-circle-outline"
-          title={t('nextStep.currentStep', { setting: describeStep(step) })}
-          message={lastShot && describeShot(localization, lastShot)}
-        />
+        <Column gap={2}>
+          <Caption>{t('nextStep.currentStep', { setting: describeStep(step) })}</Caption>
+          {lastShot && <Caption>{describeShot(localization, lastShot)}</Caption>}
+        </Column>
       )}
-      {areDetailsShown ? (
-        <>
-          <QuantityField
-            control={control}
-            name="endPressureBar"
-            quantity="pressure"
-            label={t('nextStep.endPressure')}
-            hint={t('sweepSetup.startPressureHint')}
-          />
-          <QuantityField
-            control={control}
-            name="startPressureBar"
-            quantity="pressure"
-            label={t('nextStep.startPressure')}
-            hint={t('nextStep.startPressureHint')}
-          />
-          <TextField
-            control={control}
-            name="label"
-            label={t('sweepStep.label')}
-            hint={t('sweepStep.labelHint')}
-          />
-        </>
-      ) : (
-        <Button
-          variant="text"
-          label={t('nextStep.showDetails')}
-          onPress={() => setAreDetailsShown(true)}
-        />
-      )}
+      <NextStepDetails control={control} steps={steps} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  setting: { minHeight: 72, fontFamily: FONT_FAMILIES.semibold, fontSize: 36 },
+});

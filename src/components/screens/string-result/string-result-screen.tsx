@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { getShotStringTitle, joinDetails } from '../../../lib/i18n/descriptions';
+import { getShotStringDate, getShotStringTitle, joinDetails } from '../../../lib/i18n/descriptions';
 import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectGun, selectShotString } from '../../../lib/store/log-selectors';
 import { setBestShotString } from '../../../lib/store/shot-string-thunks';
@@ -27,7 +27,7 @@ export function StringResultScreen({
 }: ScreenProps<'StringResult'>): ReactElement {
   const { shotStringId } = route.params;
   const localization = useLocalization();
-  const { t, formatters } = localization;
+  const { t } = localization;
   const dispatch = useAppDispatch();
   const shotString = useAppSelector((state) => selectShotString(state, shotStringId));
   const gun = useAppSelector((state) => shotString && selectGun(state, shotString.gunId));
@@ -40,7 +40,7 @@ export function StringResultScreen({
       header={
         <Header
           title={getShotStringTitle(localization, shotString)}
-          subtitle={joinDetails([gun.name, formatters.formatDate(shotString.createdAt)])}
+          subtitle={joinDetails([gun.name, getShotStringDate(localization, shotString)])}
         >
           <IconButton
             icon={isBest ? 'star' : 'star-outline'}

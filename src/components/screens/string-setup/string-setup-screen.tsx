@@ -18,19 +18,22 @@ import { useDiscardGuard } from '../../forms/use-discard-guard';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChronographRow } from '../../recording/chronograph-row';
+import { RecordingInProgress } from '../../recording/recording-in-progress';
+import { useResumeChronograph } from '../../recording/use-resume-chronograph';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Caption } from '../../ui/text';
-import { RecordingInProgress } from './recording-in-progress';
 
 export function StringSetupScreen(props: ScreenProps<'StringSetup'>): ReactElement {
+  const { t } = useLocalization();
   const gun = useAppSelector((state) => selectGun(state, props.route.params.gunId));
   const recording = useAppSelector(selectRecordingShotString);
   if (!gun) return <MissingRecordScreen />;
-  if (recording) return <RecordingInProgress shotString={recording} />;
+  if (recording)
+    return <RecordingInProgress title={t('gunDetail.newString')} shotString={recording} />;
   return <StringSetupForm {...props} gun={gun} />;
 }
 
@@ -50,6 +53,7 @@ function StringSetupForm({
     defaultValues: getSetupFormValues(formatters, draft),
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
+  useResumeChronograph();
 
   function startString(setup: Setup): void {
     const shotStringId = dispatch(startShotString({ ...setup, gunId: gun.id }));

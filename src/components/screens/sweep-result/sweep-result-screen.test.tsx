@@ -9,7 +9,9 @@ function buildFillShots(velocityMps: number, usableShotCount: number) {
 test('concludes with the velocity gained past the knee', async () => {
   await renderSweep();
 
-  expect(screen.getByText('Past this setting, more hammer adds only 1.0 m/s.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Past this setting, more hammer adds at most 1.0 m/s.'),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -57,8 +57,11 @@ test.each(['2', '21', '4.5', ''])('refuses "%s" shots per step', async (text) =>
   expect(screen.getByText('Enter a whole number from 3 to 20.')).toBeOnTheScreen();
 });
 
-test('disables Start sweep while a string is recording', async () => {
-  await renderSetup({ status: 'recording' });
+test('offers Resume in place of Start while a string is recording', async () => {
+  const { press } = await renderSetup({ status: 'recording' });
+  expect(screen.queryByRole('button', { name: 'Start sweep' })).toBeNull();
 
-  expect(screen.getByRole('button', { name: 'Start sweep' })).toBeDisabled();
+  await press('Resume');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { createSweepSetupSchema, getSweepInput } from '../../../lib/forms/sweep-form';
+import { joinDetails } from '../../../lib/i18n/descriptions';
+import type { Gun } from '../../../lib/model/gun';
 import { type SweepParameter, sweepSchema } from '../../../lib/model/sweep';
 import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectGun, selectRecordingShotString } from '../../../lib/store/log-selectors';
@@ -13,7 +15,8 @@ import { useDiscardGuard } from '../../forms/use-discard-guard';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChronographRow } from '../../recording/chronograph-row';
-import { ResumeBanner } from '../../recording/resume-banner';
+import { RecordingInProgress } from '../../recording/recording-in-progress';
+import { useResumeChronograph } from '../../recording/use-resume-chronograph';
 import { SettingField } from '../../sweeps/setting-field';
 import { SweepFields } from '../../sweeps/sweep-fields';
 import { Button } from '../../ui/button';
@@ -22,16 +25,25 @@ import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Caption } from '../../ui/text';
 
-export function SweepSetupScreen({ navigation, route }: ScreenProps<'SweepSetup'>): ReactElement {
-  const { gunId } = route.params;
+export function SweepSetupScreen(props: ScreenProps<'SweepSetup'>): ReactElement {
+  const { t } = useLocalization();
+  const gun = useAppSelector((state) => selectGun(state, props.route.params.gunId));
+  const recording = useAppSelector(selectRecordingShotString);
+  if (!gun) return <MissingRecordScreen />;
+  if (recording)
+    return <RecordingInProgress title={t('sweepSetup.title')} shotString={recording} />;
+  return <SweepSetupForm {...props} gun={gun} />;
+}
+
+function SweepSetupForm({
+  navigation,
+  gun,
+}: ScreenProps<'SweepSetup'> & { gun: Gun }): ReactElement {
   const localization = useLocalization();
-  const { t } = localization;
+  const { t, formatters } = localization;
   const dispatch = useAppDispatch();
-  const gun = useAppSelector((state) => selectGun(state, gunId));
-  const defaults = useAppSelector((state) => selectSweepDefaults(state, gunId));
-  const isRecording = useAppSelector((state) => selectRecordingShotString(state) !== undefined);
+  const defaults = useAppSelector((state) => selectSweepDefaults(state, gun.id));
   const [parameter, setParameter] = useState<SweepParameter>('hammer');
   const form = useForm({
     resolver: zodResolver(createSweepSetupSchema(localization, parameter, defaults)),
@@ -42,7 +54,7 @@ export function SweepSetupScreen({ navigation, route }: ScreenProps<'SweepSetup'
     },
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
-  if (!gun) return <MissingRecordScreen />;
+  useResumeChronograph();
 
   function changeParameter(nextParameter: SweepParameter): void {
     // A hammer setting means nothing as a pressure, and the reverse.
@@ -52,27 +64,21 @@ export function SweepSetupScreen({ navigation, route }: ScreenProps<'SweepSetup'
 
   const submitForm = form.handleSubmit(({ settingValue, startPressureBar, ...setup }) => {
     const sweepId = dispatch(
-      startSweep({ ...setup, gunId, parameter }, { settingValue, startPressureBar }),
+      startSweep({ ...setup, gunId: gun.id, parameter }, { settingValue, startPressureBar }),
     );
     if (sweepId !== null) navigation.replace('LiveSweep');
   });
 
   return (
     <Screen
-      header={<Header title={t('sweepSetup.title')} subtitle={gun.name} />}
-      footer={
-        <>
-          {isRecording && <Caption align="center">{t('sweep.otherRecording')}</Caption>}
-          <Button
-            icon="play-outline"
-            label={t('sweepSetup.start')}
-            disabled={isRecording}
-            onPress={submitForm}
-          />
-        </>
+      header={
+        <Header
+          title={t('sweepSetup.title')}
+          subtitle={joinDetails([gun.name, formatters.formatCalibre(gun.calibreMm)])}
+        />
       }
+      footer={<Button icon="play-outline" label={t('sweepSetup.start')} onPress={submitForm} />}
     >
-      <ResumeBanner />
       <ScrollContent>
         <Field label={t('sweepSetup.parameter')} hint={t('sweepSetup.parameterHint')}>
           <SegmentedControl
