@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/components/app';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/recording/double-tap-guard';
 import type { Dependencies } from '../src/lib/dependencies';
 import type { Log } from '../src/lib/model/log';
 import type { Units } from '../src/lib/model/settings';
@@ -48,5 +49,11 @@ export async function renderApp({ log, units, dependencies: overrides }: RenderA
     await advanceTime(0);
   }
 
-  return { ...services, controls, user, press };
+  /** Presses a button, then waits so that the next press does not count as a double tap. */
+  async function pressAndWait(name: string) {
+    await press(name);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
+
+  return { ...services, controls, user, pressAndWait, press };
 }

@@ -10,6 +10,7 @@ import { QuantityField } from '../forms/text-field';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
+import { DoubleTapGuard } from './double-tap-guard';
 
 interface FinishSheetProps {
   title: string;
@@ -43,11 +44,13 @@ export function FinishSheet({
       onClose={onClose}
       ignoresBackdrop={formState.isDirty}
       footer={
-        <Button
-          icon="check"
-          label={actionLabel}
-          onPress={handleSubmit(({ endPressureBar }) => onFinish(endPressureBar))}
-        />
+        <DoubleTapGuard>
+          <Button
+            icon="check"
+            label={actionLabel}
+            onPress={handleSubmit(({ endPressureBar }) => onFinish(endPressureBar))}
+          />
+        </DoubleTapGuard>
       }
     >
       <QuantityField

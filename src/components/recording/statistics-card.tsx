@@ -24,12 +24,12 @@ export function StatisticsCard({ shotString }: { shotString: ShotString }): Reac
     },
     { flex: 6, label: t('statistics.average'), value: formatValue('velocity', statistics.meanMps) },
     {
-      flex: 5.3,
+      flex: 5,
       label: t('statistics.standardDeviation'),
       value: formatValue('standardDeviation', statistics.standardDeviationMps),
     },
     {
-      flex: 4.7,
+      flex: 5,
       label: t('statistics.extremeSpread'),
       value: formatValue('velocity', statistics.extremeSpreadMps),
     },

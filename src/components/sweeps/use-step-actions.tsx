@@ -10,6 +10,7 @@ import { useLocalization } from '../hooks/use-localization';
 import { useUndoSnackbar } from '../hooks/use-undo-snackbar';
 import { ActionSheet } from '../ui/action-sheet';
 import { StepEditorSheet } from './step-editor-sheet';
+import { useLeaveSweep } from './use-leave-sweep';
 import { useResumeSweep } from './use-resume-sweep';
 
 interface StepActions {
@@ -25,6 +26,7 @@ export function useStepActions(sweep: Sweep, onLeave?: () => void): StepActions 
   const localization = useLocalization();
   const { t } = localization;
   const dispatch = useAppDispatch();
+  const leaveSweep = useLeaveSweep();
   const resumeSweep = useResumeSweep();
   const showUndoSnackbar = useUndoSnackbar();
   const [menuStep, setMenuStep] = useState<StepShotString | null>(null);
@@ -45,7 +47,7 @@ export function useStepActions(sweep: Sweep, onLeave?: () => void): StepActions 
     onLeave?.();
     const deletion = dispatch(deleteShotString(id));
     const isSweepDeleted = deletion.recordType === 'sweep';
-    if (isSweepDeleted) navigation.goBack();
+    if (isSweepDeleted) leaveSweep();
     showUndoSnackbar(t(isSweepDeleted ? 'sweep.deleted' : 'stringResult.stepDeleted'), deletion);
   }
 

@@ -16,7 +16,7 @@ import {
   createRequiredQuantitySchema,
   createTextSchema,
 } from './field-schemas';
-import { createOptionalPressureSchema } from './pressure-schemas';
+import { createOptionalPressureSchema, createRegulatorPressureCheck } from './pressure-schemas';
 
 /** A gun in the stored units, whose calibre may still have to be chosen. */
 export type GunDraft = Omit<GunFields, 'calibreMm'> & { calibreMm: number | null };
@@ -96,26 +96,28 @@ export function createGunFormSchema(
   localization: Localization,
   draft: GunDraft,
 ): z.ZodType<GunFields, GunFormValues> {
-  return z.object({
-    catalogueModelId: z.string().nullable(),
-    name: createRequiredLabelSchema(localization),
-    calibreMm: createRequiredQuantitySchema(localization, {
-      quantity: 'calibre',
-      range: CALIBRE_RANGE_MM,
-      storedValue: draft.calibreMm,
-    }),
-    regulatorPressureBar: createOptionalPressureSchema(localization, draft.regulatorPressureBar),
-    fillPressureBar: createOptionalPressureSchema(localization, draft.fillPressureBar),
-    reservoirVolumeCm3: createOptionalQuantitySchema(localization, {
-      quantity: 'volume',
-      range: RESERVOIR_VOLUME_RANGE_CM3,
-      storedValue: draft.reservoirVolumeCm3,
-    }),
-    energyLimitJoules: createOptionalQuantitySchema(localization, {
-      quantity: 'energyLimit',
-      range: ENERGY_LIMIT_RANGE_JOULES,
-      storedValue: draft.energyLimitJoules,
-    }),
-    notes: createTextSchema(localization, MAX_NOTES_LENGTH),
-  });
+  return z
+    .object({
+      catalogueModelId: z.string().nullable(),
+      name: createRequiredLabelSchema(localization),
+      calibreMm: createRequiredQuantitySchema(localization, {
+        quantity: 'calibre',
+        range: CALIBRE_RANGE_MM,
+        storedValue: draft.calibreMm,
+      }),
+      regulatorPressureBar: createOptionalPressureSchema(localization, draft.regulatorPressureBar),
+      fillPressureBar: createOptionalPressureSchema(localization, draft.fillPressureBar),
+      reservoirVolumeCm3: createOptionalQuantitySchema(localization, {
+        quantity: 'volume',
+        range: RESERVOIR_VOLUME_RANGE_CM3,
+        storedValue: draft.reservoirVolumeCm3,
+      }),
+      energyLimitJoules: createOptionalQuantitySchema(localization, {
+        quantity: 'energyLimit',
+        range: ENERGY_LIMIT_RANGE_JOULES,
+        storedValue: draft.energyLimitJoules,
+      }),
+      notes: createTextSchema(localization, MAX_NOTES_LENGTH),
+    })
+    .superRefine(createRegulatorPressureCheck(localization));
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useAppSelector } from '../../../lib/store/hooks';
 import { selectRecordingShotString } from '../../../lib/store/log-selectors';
 import { useChronographState } from '../../hooks/use-chronograph-state';
@@ -26,7 +27,8 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
 
   const leaveAfterConnection = useEffectEvent((name: string) => {
     if (!navigation.isFocused()) return;
-    showSnackbar({ message: t('connect.connectedTo', { name }) });
+    // The previous screen shows the connection, and a snackbar would cover its controls.
+    AccessibilityInfo.announceForAccessibility(t('connect.connectedTo', { name }));
     navigation.goBack();
   });
 

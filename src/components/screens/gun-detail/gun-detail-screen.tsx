@@ -29,6 +29,12 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
   const hasOnlySweeps = shotStringCount === 0 && sweepCount > 0;
   const visibleList = chosenList ?? (hasOnlySweeps ? 'sweeps' : 'strings');
 
+  /** Also selects the list that will hold the new record, which Back then shows. */
+  function openCreationScreen(routeName: 'SweepSetup' | 'StringSetup' | 'Import'): void {
+    setChosenList(routeName === 'SweepSetup' ? 'sweeps' : 'strings');
+    navigation.navigate(routeName, { gunId });
+  }
+
   return (
     <Screen
       header={
@@ -46,12 +52,12 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
             variant="secondary"
             icon="chart-bell-curve-cumulative"
             label={t('gunDetail.newSweep')}
-            onPress={() => navigation.navigate('SweepSetup', { gunId })}
+            onPress={() => openCreationScreen('SweepSetup')}
           />
           <Button
             icon="plus"
             label={t('gunDetail.newString')}
-            onPress={() => navigation.navigate('StringSetup', { gunId })}
+            onPress={() => openCreationScreen('StringSetup')}
           />
         </ButtonRow>
       }
@@ -73,7 +79,7 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
           <IconButton
             icon="tray-arrow-down"
             label={t('gunDetail.import')}
-            onPress={() => navigation.navigate('Import', { gunId })}
+            onPress={() => openCreationScreen('Import')}
           />
         </Row>
       </PinnedContent>

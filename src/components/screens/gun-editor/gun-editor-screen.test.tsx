@@ -26,6 +26,13 @@ async function enterText(label: string, text: string) {
 }
 
 describe('Gun editor', () => {
+  it('refuses a regulator pressure above the fill pressure', async () => {
+    const { press } = await openStoredGun({ gun: buildGun({ fillPressureBar: 200 }) });
+    await enterText('Regulator pressure (bar)', '250');
+    await press('Save');
+    expect(screen.getByText('This is above the fill pressure of 200 bar.')).toBeOnTheScreen();
+  });
+
   it('requires a name and a calibre', async () => {
     const { press } = await openNewGun();
     await press('Save');

@@ -166,3 +166,11 @@ describe('a file with two strings', () => {
     expect(screen.getByRole('button', { name: 'New string' })).toBeOnTheScreen();
   });
 });
+
+test('says that the set-up was copied from the last string', async () => {
+  const { chooseFile } = await openImport();
+
+  await chooseFile('280 m/s');
+
+  expect(screen.getByText('Filled in from this gun’s last string.')).toBeOnTheScreen();
+});

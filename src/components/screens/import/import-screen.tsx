@@ -55,6 +55,7 @@ function ImportSteps({ gun }: { gun: Gun }): ReactElement {
           header={header}
           form={detailsForm}
           gun={gun}
+          isPrefilled={Boolean(lastSetup)}
           source={source}
           onSourceChange={setSource}
         />

@@ -17,6 +17,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { useShowSnackbar } from '../../ui/snackbar-provider';
 import { Column } from '../../ui/stack';
+import { Caption } from '../../ui/text';
 import { ImportPreview } from './import-preview';
 import {
   advanceImportSource,
@@ -30,6 +31,8 @@ interface ReviewStepProps {
   header: ReactElement;
   form: UseFormReturn<ImportFormValues, unknown, ImportDetails>;
   gun: Gun;
+  /** Whether the set-up was copied from the gun's last string. */
+  isPrefilled: boolean;
   source: ImportSource;
   onSourceChange: (source: ImportSource | null) => void;
 }
@@ -38,6 +41,7 @@ export function ReviewStep({
   header,
   form,
   gun,
+  isPrefilled,
   source,
   onSourceChange,
 }: ReviewStepProps): ReactElement {
@@ -94,6 +98,7 @@ export function ReviewStep({
               onLayout={({ nativeEvent }) => setFieldsOffsetY(nativeEvent.layout.y)}
             >
               <SetupFields calibreMm={gun.calibreMm} />
+              {isPrefilled && <Caption>{t('stringSetup.prefilled')}</Caption>}
               <TextField
                 control={form.control}
                 name="label"

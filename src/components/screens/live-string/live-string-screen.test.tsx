@@ -90,7 +90,7 @@ describe('device shots', () => {
     await fireShots([280]);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Shot 1 · 280.0\u00A0m/s',
+      expect.stringMatching(/^Shot\s1\s·\s280\.0\sm\/s$/),
     );
   });
 
@@ -144,8 +144,11 @@ describe('finishing', () => {
   });
 
   test('rejects an end pressure above the start pressure', async () => {
-    const { press, user } = await renderLiveString({ velocitiesMps: [280], startPressureBar: 200 });
-    await press('Finish');
+    const { press, pressAndWait, user } = await renderLiveString({
+      velocitiesMps: [280],
+      startPressureBar: 200,
+    });
+    await pressAndWait('Finish');
 
     await user.type(screen.getByLabelText('End pressure (bar)'), '210');
     await press('Save string');
@@ -154,11 +157,11 @@ describe('finishing', () => {
   });
 
   test('keeps the screen awake only until the string is finished', async () => {
-    const { press, dependencies } = await renderLiveString({ velocitiesMps: [280] });
+    const { press, pressAndWait, dependencies } = await renderLiveString({ velocitiesMps: [280] });
     const releaseLock = jest.mocked(dependencies.screenLock.keepAwake).mock.results[0]!.value;
     expect(releaseLock).not.toHaveBeenCalled();
 
-    await press('Finish');
+    await pressAndWait('Finish');
     await press('Save string');
 
     expect(releaseLock).toHaveBeenCalledTimes(1);

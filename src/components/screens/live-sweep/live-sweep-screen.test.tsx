@@ -37,17 +37,17 @@ test('signals a complete step by touch', async () => {
 });
 
 test('starts the next step at the proposed setting', async () => {
-  const { press } = await renderLiveSweep();
+  const { press, pressAndWait } = await renderLiveSweep();
 
-  await press('Next step');
+  await pressAndWait('Next step');
   await press('Start step');
 
   expect(screen.getByText('Set the hammer to 3')).toBeOnTheScreen();
 });
 
 test('keeps a shot that arrives while the next setting is entered in the current step', async () => {
-  const { press, store, getSteps } = await renderLiveSweep();
-  await press('Next step');
+  const { press, pressAndWait, store, getSteps } = await renderLiveSweep();
+  await pressAndWait('Next step');
 
   await addShot(store, 266);
   await press('Start step');
@@ -56,8 +56,8 @@ test('keeps a shot that arrives while the next setting is entered in the current
 });
 
 test('offers to add shots to the existing step when a setting repeats', async () => {
-  const { press, getSteps } = await renderLiveSweep();
-  await press('Next step');
+  const { press, pressAndWait, getSteps } = await renderLiveSweep();
+  await pressAndWait('Next step');
   fillField('Hammer setting', '1');
 
   await press('Start step');
@@ -67,8 +67,8 @@ test('offers to add shots to the existing step when a setting repeats', async ()
 });
 
 test('withdraws the offer when the repeated setting is changed', async () => {
-  const { press } = await renderLiveSweep();
-  await press('Next step');
+  const { press, pressAndWait } = await renderLiveSweep();
+  await pressAndWait('Next step');
   fillField('Hammer setting', '1');
   await press('Start step');
 
@@ -79,8 +79,10 @@ test('withdraws the offer when the repeated setting is changed', async () => {
 });
 
 test('carries the end pressure over to the next step', async () => {
-  const { press, getSteps } = await renderLiveSweep({ steps: { 1: { startPressureBar: 250 } } });
-  await press('Next step');
+  const { press, pressAndWait, getSteps } = await renderLiveSweep({
+    steps: { 1: { startPressureBar: 250 } },
+  });
+  await pressAndWait('Next step');
 
   fillField('End pressure (bar)', '240');
   await press('Start step');
@@ -89,9 +91,11 @@ test('carries the end pressure over to the next step', async () => {
 });
 
 test('refuses a step past the step limit', async () => {
-  const { press } = await renderLiveSweep({ meansMps: Array(MAX_STEPS_PER_SWEEP).fill(250) });
+  const { press, pressAndWait } = await renderLiveSweep({
+    meansMps: Array(MAX_STEPS_PER_SWEEP).fill(250),
+  });
 
-  await press('Next step');
+  await pressAndWait('Next step');
   await press('Start step');
 
   expect(screen.getByText(/^A sweep holds up to 50 steps/)).toBeOnTheScreen();
@@ -108,9 +112,11 @@ test('returns to the previous step when the current one is deleted', async () =>
 });
 
 test('asks for the end pressure on Finish when the step has a start pressure', async () => {
-  const { press, getSteps } = await renderLiveSweep({ steps: { 1: { startPressureBar: 250 } } });
+  const { press, pressAndWait, getSteps } = await renderLiveSweep({
+    steps: { 1: { startPressureBar: 250 } },
+  });
 
-  await press('Finish');
+  await pressAndWait('Finish');
   fillField('End pressure (bar)', '238');
   await press('Save sweep');
 
@@ -177,4 +183,24 @@ describe('a reopened step with pressures', () => {
 
     expect(getSteps()[0]).toMatchObject({ startPressureBar: null, endPressureBar: null });
   });
+});
+
+test('starts no step when a double tap on Next step lands on Start step', async () => {
+  const { press, getSteps } = await renderLiveSweep();
+
+  await press('Next step');
+  await press('Start step');
+
+  expect(getSteps()).toHaveLength(2);
+});
+
+test('closes every screen of a sweep that is deleted from its own step', async () => {
+  const { press } = await renderLiveSweep();
+  for (const name of ['Steps', /^(1 )?Hammer\s1/, 'More actions', 'Open the sweep', 'More actions']) {
+    await press(name);
+  }
+
+  await press('Delete');
+
+  expect(screen.getByRole('button', { name: 'New sweep' })).toBeOnTheScreen();
 });

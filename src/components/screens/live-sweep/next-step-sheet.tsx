@@ -13,6 +13,7 @@ import type { StepShotString } from '../../../lib/store/sweep-steps';
 import { reopenSweepStep, startNextStep, updateSweepStep } from '../../../lib/store/sweep-thunks';
 import { FONT_FAMILIES } from '../../../lib/theme/typography';
 import { useLocalization } from '../../hooks/use-localization';
+import { DoubleTapGuard } from '../../recording/double-tap-guard';
 import { SettingField } from '../../sweeps/setting-field';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -81,7 +82,9 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
             onPress={() => reopenStep(repeatedStep)}
           />
         ) : (
-          <Button icon="arrow-right" label={t('nextStep.start')} onPress={submitForm} />
+          <DoubleTapGuard>
+            <Button icon="arrow-right" label={t('nextStep.start')} onPress={submitForm} />
+          </DoubleTapGuard>
         )
       }
     >

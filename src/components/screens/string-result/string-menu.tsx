@@ -8,6 +8,7 @@ import { updateShotString } from '../../../lib/store/shot-string-thunks';
 import { RenameSheet } from '../../forms/rename-sheet';
 import { useLocalization } from '../../hooks/use-localization';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
+import { useLeaveSweep } from '../../sweeps/use-leave-sweep';
 import { ActionSheet } from '../../ui/action-sheet';
 import { IconButton } from '../../ui/icon-button';
 
@@ -16,15 +17,24 @@ export function StringMenu({ shotString }: { shotString: ShotString }): ReactEle
   const localization = useLocalization();
   const { t } = localization;
   const dispatch = useAppDispatch();
+  const leaveSweep = useLeaveSweep();
   const showUndoSnackbar = useUndoSnackbar();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id, gunId, sweepStep, projectile, hammerSetting, regulatorPressureBar } = shotString;
 
   function deleteString(): void {
-    navigation.goBack();
-    const message = t(sweepStep ? 'stringResult.stepDeleted' : 'stringResult.deleted');
-    showUndoSnackbar(message, dispatch(deleteShotString(id)));
+    const deletion = dispatch(deleteShotString(id));
+    if (deletion.recordType === 'sweep') {
+      leaveSweep();
+      showUndoSnackbar(t('sweep.deleted'), deletion);
+    } else {
+      navigation.goBack();
+      showUndoSnackbar(
+        t(sweepStep ? 'stringResult.stepDeleted' : 'stringResult.deleted'),
+        deletion,
+      );
+    }
   }
 
   return (

@@ -4,7 +4,7 @@ import { renderLiveString } from '../../../../test/render-live-string';
 
 async function renderResult(velocitiesMps = [280, 282, 281, 279, 283]) {
   const app = await renderLiveString({ velocitiesMps });
-  await app.press('Finish');
+  await app.pressAndWait('Finish');
   await app.press('Save string');
   return app;
 }

@@ -11,6 +11,7 @@ import { RenameSheet } from '../../forms/rename-sheet';
 import { useLocalization } from '../../hooks/use-localization';
 import { useShareFile } from '../../hooks/use-share-file';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
+import { useLeaveSweep } from '../../sweeps/use-leave-sweep';
 import { ActionSheet } from '../../ui/action-sheet';
 import type { Action } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
@@ -26,6 +27,7 @@ export function SweepMenu({ analysis, gun, continueAction }: SweepMenuProps): Re
   const localization = useLocalization();
   const { t, formatters } = localization;
   const dispatch = useAppDispatch();
+  const leaveSweep = useLeaveSweep();
   const shareFile = useShareFile();
   const showUndoSnackbar = useUndoSnackbar();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
@@ -33,7 +35,7 @@ export function SweepMenu({ analysis, gun, continueAction }: SweepMenuProps): Re
   const { sweep } = analysis;
 
   function deleteWithUndo(): void {
-    navigation.goBack();
+    leaveSweep();
     showUndoSnackbar(t('sweep.deleted'), dispatch(deleteSweep(sweep.id)));
   }
 

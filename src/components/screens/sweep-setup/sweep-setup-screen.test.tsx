@@ -65,3 +65,13 @@ test('offers Resume in place of Start while a string is recording', async () => 
 
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });
+
+test('returns to the list of sweeps', async () => {
+  const { press } = await renderSetup();
+  fillField('First setting', '1');
+  await press('Start sweep');
+
+  await press('Back');
+
+  expect(screen.getByRole('radio', { name: 'Sweeps 1' })).toBeChecked();
+});
