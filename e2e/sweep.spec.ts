@@ -49,7 +49,7 @@ test('acceptance check 5: finds the knee at step 4 and lists the cost past it', 
   await expect(page.getByText('Knee at step 4')).toBeVisible();
   await expect(getChart(page).getByText('Knee')).toBeVisible();
   await expect(page.getByRole('group', { name: /Gained/ })).toHaveAccessibleName(
-    /^Hammer 5, Average 279.0\sm\/s, Gained \+1.0 m\/s/,
+    /^Hammer\s5, Average 279.0\sm\/s, Gained \+1.0 m\/s/,
   );
   await expectNoAccessibilityViolations(page);
 });

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
- * Ignores touches just after mounting. A sheet's main button appears where the button that opened
- * the sheet was, so the second tap of a double tap would submit the sheet unseen.
+ * Ignores touches just after mounting. Use it for a button that appears where the previous one was,
+ * which the second tap of a double tap would press unseen.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const [isEnabled, setIsEnabled] = useState(false);

@@ -5,7 +5,7 @@ import { SETTING_QUANTITIES } from '../i18n/sweep-descriptions';
 import { HAMMER_SETTING_RANGE, isInRange, PRESSURE_RANGE_BAR, type Range } from '../model/limits';
 import type { ShotString } from '../model/shot-string';
 import type { SweepParameter } from '../model/sweep';
-import type { StepShotString } from '../store/sweep-steps';
+import { hasLaterStep, type StepShotString } from '../store/sweep-steps';
 import { createOptionalLabelSchema, createRequiredQuantitySchema } from './field-schemas';
 import { createFillPressuresCheck, createOptionalPressureSchema } from './pressure-schemas';
 
@@ -88,21 +88,26 @@ export function getStepInput(
 
 /**
  * `endPressureBar` belongs to the current step and the other values to the next one. Without a
- * refill, the next step starts at the pressure where the current one ended.
+ * refill, the next step starts at the pressure where the current one ended, unless that is the
+ * old end pressure of a reopened step.
  */
 export function createNextStepSchema(
   localization: Localization,
   options: StepFormOptions,
 ): z.ZodType<StepFormValues, StepFormInput> {
   const checkPressures = createFillPressuresCheck(localization);
-  const { startPressureBar } = options.step;
+  const { step, steps } = options;
+  const { startPressureBar } = step;
+  const staleEndPressureBar = hasLaterStep(steps, step) ? step.endPressureBar : null;
   return createFieldsSchema(localization, options)
     .superRefine(({ endPressureBar }, refinement) =>
       checkPressures({ startPressureBar, endPressureBar }, refinement),
     )
     .transform((values) => ({
       ...values,
-      startPressureBar: values.startPressureBar ?? values.endPressureBar,
+      startPressureBar:
+        values.startPressureBar ??
+        (values.endPressureBar === staleEndPressureBar ? null : values.endPressureBar),
     }));
 }
 

@@ -11,7 +11,7 @@ const NO_BREAK_SPACE = '\u00A0';
 /** A part of this length fits on one line of the narrowest screen, also in large text. */
 const MAX_UNBREAKABLE_LENGTH = 18;
 
-function preventLineBreaks(part: string): string {
+export function preventLineBreaks(part: string): string {
   return part.length <= MAX_UNBREAKABLE_LENGTH ? part.replace(/ /g, NO_BREAK_SPACE) : part;
 }
 

@@ -3,7 +3,7 @@ import type { SweepAnalysis } from '../analysis/sweep-analysis';
 import type { TuningBand } from '../analysis/tuning-band';
 import type { Sweep, SweepParameter } from '../model/sweep';
 import type { Quantity } from '../units/quantity';
-import { joinDetails } from './descriptions';
+import { joinDetails, preventLineBreaks } from './descriptions';
 import type { Localization } from './localization';
 
 export const SETTING_QUANTITIES: Record<SweepParameter, Quantity> = {
@@ -34,7 +34,9 @@ export function describeSetting(
   settingValue: number,
 ): string {
   const setting = formatSetting(localization, sweep, settingValue);
-  return sweep.parameter === 'hammer' ? localization.t('tune.hammer', { setting }) : setting;
+  return sweep.parameter === 'hammer'
+    ? preventLineBreaks(localization.t('tune.hammer', { setting }))
+    : setting;
 }
 
 /** "+10.0 m/s per unit" or "+0.113 fps per psi". */

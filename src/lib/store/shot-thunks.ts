@@ -11,6 +11,7 @@ import {
   isPlausibleVelocity,
   switchRecording,
 } from './shot-string-records';
+import { hasLaterStep } from './sweep-steps';
 import type { AppThunk, RootState } from './types';
 
 export type RecordShotOutcome =
@@ -23,12 +24,12 @@ export type RecordShotOutcome =
  */
 function getPressuresAfterShot(
   state: RootState,
-  { sweepStep, createdAt, startPressureBar }: ShotString,
+  shotString: ShotString,
 ): Pick<ShotString, 'startPressureBar' | 'endPressureBar'> {
-  const hasLaterStep =
-    sweepStep !== null &&
-    selectSweepSteps(state, sweepStep.sweepId).some((step) => step.createdAt > createdAt);
-  return { startPressureBar: hasLaterStep ? null : startPressureBar, endPressureBar: null };
+  const { sweepStep, startPressureBar } = shotString;
+  const isStartStale =
+    sweepStep !== null && hasLaterStep(selectSweepSteps(state, sweepStep.sweepId), shotString);
+  return { startPressureBar: isStartStale ? null : startPressureBar, endPressureBar: null };
 }
 
 function appendShot(fields: Omit<Shot, 'index' | 'excluded'>): AppThunk<RecordShotOutcome> {

@@ -33,3 +33,8 @@ export function getStepFields(
     sweepStep: { sweepId: sweep.id, settingValue },
   };
 }
+
+/** True for a reopened step, after which other steps have drawn air from the reservoir. */
+export function hasLaterStep(steps: readonly ShotString[], step: ShotString): boolean {
+  return steps.some(({ createdAt }) => createdAt > step.createdAt);
+}

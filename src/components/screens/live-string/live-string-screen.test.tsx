@@ -6,6 +6,7 @@ import { buildShots } from '../../../../test/builders';
 import { advanceTime } from '../../../../test/render-app';
 import { renderLiveString } from '../../../../test/render-live-string';
 import { calculateShotChartGeometry } from '../../../lib/charts/shot-chart-geometry';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../recording/double-tap-guard';
 
 describe('typed shots', () => {
   test('stores a value typed in fps as m/s', async () => {
@@ -137,6 +138,7 @@ describe('spoken velocity', () => {
 describe('finishing', () => {
   test('discards a string without shots', async () => {
     const { press, store } = await renderLiveString();
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     await press('Finish');
 

@@ -5,6 +5,7 @@ import { selectGun, selectRecordingShotString } from '../../../lib/store/log-sel
 import { finishShotString } from '../../../lib/store/shot-string-thunks';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
+import { DoubleTapGuard } from '../../recording/double-tap-guard';
 import { FinishSheet } from '../../recording/finish-sheet';
 import { FirstShotPrompt } from '../../recording/first-shot-prompt';
 import { LastShot } from '../../recording/last-shot';
@@ -33,6 +34,7 @@ export function LiveStringScreen({
 
   const isKeypadOpen = route.params?.isKeypadOpen ?? false;
   const lastShot = shotString.shots.at(-1);
+  const finishButtonProps = { icon: 'check', label: t('recording.finish') } as const;
 
   const finishString = (endPressureBar: number | null): void => {
     if (dispatch(finishShotString(shotString.id, endPressureBar)) === 'finished') {
@@ -53,12 +55,17 @@ export function LiveStringScreen({
         isKeypadOpen={isKeypadOpen}
         onKeypadOpenChange={(isOpen) => navigation.setParams({ isKeypadOpen: isOpen })}
         mainButton={
-          <Button
-            variant={lastShot ? 'primary' : 'secondary'}
-            icon="check"
-            label={t('recording.finish')}
-            onPress={() => (lastShot ? setIsFinishSheetOpen(true) : finishString(null))}
-          />
+          lastShot ? (
+            <Button {...finishButtonProps} onPress={() => setIsFinishSheetOpen(true)} />
+          ) : (
+            <DoubleTapGuard>
+              <Button
+                {...finishButtonProps}
+                variant="secondary"
+                onPress={() => finishString(null)}
+              />
+            </DoubleTapGuard>
+          )
         }
       >
         {lastShot && !isKeypadOpen && <LastShot shotString={shotString} shot={lastShot} />}

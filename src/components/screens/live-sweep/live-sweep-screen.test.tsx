@@ -166,6 +166,17 @@ describe('a reopened step with pressures', () => {
     expect(screen.getByText(/clears this step’s air use/)).toBeOnTheScreen();
   });
 
+  test('does not pass its old end pressure on to a new step', async () => {
+    const { press, pressAndWait, getSteps } = await renderSweep({
+      steps: { 0: { ...pressures, status: 'recording', createdAt: 0 } },
+    });
+    await pressAndWait('Next step');
+
+    await press('Start step');
+
+    expect(getSteps()[5]).toMatchObject({ status: 'recording', startPressureBar: null });
+  });
+
   test('loses only its end pressure to a new shot when it was fired last', async () => {
     const { store, getSteps } = await renderLiveSweep({ steps: { 1: pressures } });
 
@@ -196,7 +207,13 @@ test('starts no step when a double tap on Next step lands on Start step', async 
 
 test('closes every screen of a sweep that is deleted from its own step', async () => {
   const { press } = await renderLiveSweep();
-  for (const name of ['Steps', /^(1 )?Hammer\s1/, 'More actions', 'Open the sweep', 'More actions']) {
+  for (const name of [
+    'Steps',
+    /^(1 )?Hammer\s1/,
+    'More actions',
+    'Open the sweep',
+    'More actions',
+  ]) {
     await press(name);
   }
 

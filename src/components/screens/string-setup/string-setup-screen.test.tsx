@@ -21,6 +21,13 @@ describe('String set-up', () => {
     expect(selectRecordingShotString(store.getState())).toMatchObject(setup);
   });
 
+  it('keeps recording when a double tap on Start string lands on Finish', async () => {
+    const { press, store } = await openSetup([buildShotString()]);
+    await press('Start string');
+    await press('Finish');
+    expect(selectRecordingShotString(store.getState())).toBeDefined();
+  });
+
   it('requires a projectile', async () => {
     const { press } = await openSetup([]);
     await press('Start string');
