@@ -1,12 +1,11 @@
 import { MAX_SHOTS_PER_STRING } from '../model/limits';
 import { ImportError } from './import-error';
 import { isExtremeLabel, isPlainVelocityLabel, isStatisticLabel, parseLabel } from './label';
+import { MAX_LINE_LENGTH, MAX_SKIPPED_CELL_COUNT } from './limits';
 import { isNumberLine } from './split-list-line';
 import { extractUnits, type StatedUnit } from './velocity-unit';
 import { UNREAD_PATTERN } from './vocabulary';
 
-/** Enough for the most shots that a string can hold, each with 30 characters. */
-const MAX_LINE_LENGTH = MAX_SHOTS_PER_STRING * 30;
 const BULLET_PATTERN = /^(?:[-*–] |•)/;
 const TRAILING_ENERGY_PATTERN = /\s\(?\d{1,3}(?:[.,]\d{1,3})? ?(?:j|joules?|fpe|ft[ ·-]?lbs?)\)?$/i;
 const LEADING_LABEL_PATTERN = /^(?:v0)?\D*/i;
@@ -66,6 +65,9 @@ export function findListLines(text: string): ListLine[] {
     if (line.kind === 'numbers') numberLineCount += 1;
     if (numberLineCount > MAX_SHOTS_PER_STRING) throw new ImportError('tooManyShots');
     lines.push(line);
+    if (lines.length - numberLineCount > MAX_SKIPPED_CELL_COUNT) {
+      throw new ImportError(numberLineCount > 0 ? 'unreadableRow' : 'noVelocities');
+    }
   }
   return lines;
 }

@@ -1,3 +1,5 @@
+import { ImportError } from './import-error';
+import { MAX_LINE_LENGTH, MAX_SKIPPED_CELL_COUNT } from './limits';
 import { DELIMITERS, splitRows, type Row } from './split-rows';
 import { inferLayout, isDescriptionRow, parseHeader, type TableLayout } from './table-layout';
 import { parseVelocityNumber } from './velocity-number';
@@ -18,6 +20,12 @@ export interface TableFile {
   tables: Table[];
   /** The units in statistics rows and in rows such as `Units velocity;fps`. */
   describedUnits: StatedUnit[];
+}
+
+interface TableFormat {
+  delimiter: string;
+  /** The layout of the first table. */
+  layout: TableLayout;
 }
 
 function hasVelocity({ velocityColumn }: TableLayout, row: Row): boolean {
@@ -70,21 +78,37 @@ function findBestTables(rows: Row[]): Table[] {
   return tables.filter((table) => rankTable(table) === bestRank);
 }
 
-function findDelimiter(text: string): string | null {
+function findFormat(text: string): TableFormat | null {
   const sample = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINE_COUNT).join('\n');
-  let best = { delimiter: null as string | null, rank: 0 };
+  let best = { format: null as TableFormat | null, rank: 0 };
   for (const delimiter of DELIMITERS.filter((candidate) => sample.includes(candidate))) {
     const [table] = findBestTables(splitRows(sample, delimiter));
-    if (table && rankTable(table) > best.rank) best = { delimiter, rank: rankTable(table) };
+    if (table && rankTable(table) > best.rank) {
+      best = { format: { delimiter, layout: table.layout }, rank: rankTable(table) };
+    }
   }
-  return best.delimiter;
+  return best.format;
+}
+
+/** Classifying a row without a velocity is slow, so a file that is mostly such rows is rejected. */
+function checkSkippedCellCount(rows: Row[], layout: TableLayout): void {
+  let skippedCellCount = 0;
+  for (const row of rows) {
+    if (!hasVelocity(layout, row)) skippedCellCount += row.filter((cell) => cell !== '').length;
+    if (skippedCellCount > MAX_SKIPPED_CELL_COUNT) throw new ImportError('unreadableRow');
+  }
 }
 
 /** Returns null when no delimiter yields a table with a velocity column. */
 export function findTables(text: string): TableFile | null {
-  const delimiter = findDelimiter(text);
-  if (delimiter === null) return null;
+  const format = findFormat(text);
+  if (format === null) return null;
+  if (text.split('\n').some((line) => line.length > MAX_LINE_LENGTH)) {
+    throw new ImportError('unreadableRow');
+  }
+  const { delimiter, layout } = format;
   const rows = splitRows(text, delimiter);
+  checkSkippedCellCount(rows, layout);
   const describedUnits = rows
     .filter((row) => !/^\d/.test(row[0] ?? '') && isDescriptionRow(row))
     .flatMap((row) => extractUnits(row.join(' ')).units);

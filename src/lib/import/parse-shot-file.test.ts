@@ -205,6 +205,23 @@ describe('parseShotFile', () => {
     expect(summariseFile(text)).toBe('tooManyShots');
   });
 
+  it.each([
+    ['rows below a table', `${buildTable(2)}\n${'note\n'.repeat(4001)}`],
+    ['cells below a table', `${buildTable(2)}\n${'note,'.repeat(4001)}`],
+    ['lines below a list', `280\n281\n${'note\n'.repeat(4001)}`],
+  ])('rejects more than 4,000 %s that hold no shot', (_, text) => {
+    expect(summariseFile(text)).toBe('unreadableRow');
+  });
+
+  it('rejects more than 1,000 strings', () => {
+    expect(summariseFile(`Shot,Velocity\n${'1,280\n'.repeat(1001)}`)).toBe('unreadableRow');
+  });
+
+  it('reads every string of a file that is longer than a trial', () => {
+    const result = parseShotFile(`${buildTable(1000)}\n`.repeat(6));
+    expect(result).toMatchObject({ shotStrings: { length: 6 } });
+  });
+
   it('rejects text above the size limit', () => {
     expect(summariseFile('280'.padEnd(MAX_SHOT_FILE_BYTES + 1))).toBe('fileTooLarge');
   });

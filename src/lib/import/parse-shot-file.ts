@@ -10,8 +10,9 @@ export const MAX_SHOT_FILE_BYTES = 5 * 1024 * 1024;
 const WORKBOOK_PATTERN = /^(?:PK\u0003\u0004|[^]{1,2}\u0011[^]{1,3}\u001a)/;
 
 /** NUL padding, zero-width spaces and byte order marks, including an undecodable one. */
-const INVISIBLE_CHARACTER_PATTERN = /^\ufffd+|[\0\ufeff\u200b]/g;
-const TRIAL_LINE_COUNT = 5000;
+const INVISIBLE_CHARACTER_PATTERN = /^\ufffd+|[\0\ufeff\u200b]+/g;
+const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/;
+const TRIAL_LINE_COUNTS = [5000, 50_000];
 
 export type ParseShotFileResult =
   | { status: 'parsed'; shotStrings: ParsedShotString[] }
@@ -31,10 +32,14 @@ function readShotStrings(text: string): ParsedShotString[] {
   if (text.length > MAX_SHOT_FILE_BYTES) throw new ImportError('fileTooLarge');
   if (WORKBOOK_PATTERN.test(text)) throw new ImportError('spreadsheetWorkbook');
 
-  const lines = text.replace(INVISIBLE_CHARACTER_PATTERN, '').split(/[\r\n\u2028\u2029]+/);
-  // A long file with too many shots, or with none, is rejected without reading all of it.
-  if (lines.length > TRIAL_LINE_COUNT) readLines(lines.slice(0, TRIAL_LINE_COUNT));
-  return readLines(lines);
+  const visibleText = text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+  // A long file that is invalid in its first lines is rejected without reading all of it.
+  for (const lineCount of TRIAL_LINE_COUNTS) {
+    const lines = visibleText.split(LINE_BREAK_PATTERN, lineCount);
+    const shotStrings = readLines(lines);
+    if (lines.length < lineCount) return shotStrings;
+  }
+  return readLines(visibleText.split(LINE_BREAK_PATTERN));
 }
 
 /** Reads a chronograph export, a table with a velocity column, or a pasted list of velocities. */

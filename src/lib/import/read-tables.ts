@@ -1,6 +1,7 @@
 import { MAX_SHOTS_PER_STRING } from '../model/limits';
 import type { TableFile } from './find-tables';
 import { ImportError } from './import-error';
+import { MAX_STRINGS_PER_FILE } from './limits';
 import type { ParsedShotString } from './parsed-shot-string';
 import { readShotRows, type ShotRow } from './read-shot-rows';
 import { resolveUnit } from './velocity-unit';
@@ -25,6 +26,7 @@ function groupShotRows({ tables, delimiter }: TableFile): ShotRow[][] {
       if (!group || startsString(row, group, followsHeader)) {
         group = [];
         groups.push(group);
+        if (groups.length > MAX_STRINGS_PER_FILE) throw new ImportError('unreadableRow');
         groupsByName.set(stringName, group);
       }
       group.push(row);
