@@ -11,7 +11,7 @@ import {
 import { createTestStore, restartTestStore } from '../../../test/create-test-store';
 import type { Log } from '../model/log';
 import type { Shot } from '../model/shot-string';
-import { deleteGun, deleteShotString, deleteSweep } from './deletion-thunks';
+import { deleteGun, deleteShotString, deleteSweep, undoDeletion } from './deletion-thunks';
 import {
   selectGuns,
   selectLog,
@@ -135,6 +135,53 @@ describe('local data', () => {
   });
 });
 
+describe('shots that two phones added to one string', () => {
+  function buildCopy(velocitiesMps: number[], updatedAt: number, source: Shot['source']) {
+    const shots = buildShots(velocitiesMps).map((shot) => ({ ...shot, source }));
+    return { shotStrings: [{ ...shotString, shots, updatedAt }] };
+  }
+
+  const older = buildCopy([280, 270, 271], TEST_TIME_MS, 'device');
+  const newer = buildCopy([280, 290], LATER_MS, 'device');
+  const combinedShots = buildCopy([280, 290, 270, 271], LATER_MS, 'device').shotStrings[0]!.shots;
+
+  test.each([
+    ['local', newer, older],
+    ['incoming', older, newer],
+  ])('are all kept when the %s copy is newer', async (_name, local, incoming) => {
+    const { shotStrings } = await mergeLogs(local, incoming);
+    expect(shotStrings).toMatchObject([{ shots: combinedShots, updatedAt: LATER_MS + 1 }]);
+  });
+
+  test('are not duplicated by a second merge', async () => {
+    const { shotStrings } = await mergeLogs(older, newer);
+    expect((await mergeLogs({ shotStrings }, older)).shotStrings).toEqual(shotStrings);
+  });
+
+  test('are distinct when only their timestamps differ', async () => {
+    const [local, incoming] = [TEST_TIME_MS, LATER_MS].map((timestampMs) => {
+      const shot: Shot = {
+        index: 1,
+        velocityMps: 280,
+        source: 'device',
+        excluded: false,
+        timestampMs,
+      };
+      return { shotStrings: [{ ...shotString, shots: [shot], updatedAt: timestampMs }] };
+    });
+    expect((await mergeLogs(local!, incoming!)).shotStrings[0]?.shots).toHaveLength(2);
+  });
+
+  test('do not include the old value of a corrected manual shot', async () => {
+    const corrected = buildCopy([280, 281], LATER_MS, 'manual');
+    const { shotStrings } = await mergeLogs(
+      buildCopy([280, 218], TEST_TIME_MS, 'manual'),
+      corrected,
+    );
+    expect(shotStrings).toEqual(corrected.shotStrings);
+  });
+});
+
 describe('deleted records', () => {
   test.each([0, 5000])('does not restore a string deleted %d ms ago', async (elapsedMs) => {
     const { store } = await createTestStore(fullLog);
@@ -180,6 +227,19 @@ describe('deleted records', () => {
     );
     expect(selectUserProjectiles(state)).toEqual([]);
   });
+});
+
+test('skips a step of a sweep that awaits Undo, and adds it after the Undo', async () => {
+  const { store } = await createTestStore(fullLog);
+  const incoming = buildLog({
+    sweeps: [sweep],
+    shotStrings: buildSweepSteps(sweep, [250, 260, 270]).slice(2),
+  });
+  const deletion = store.dispatch(deleteSweep(sweep.id));
+  expect(store.dispatch(mergeLog(incoming)).shotStrings.skippedCount).toBe(1);
+  store.dispatch(undoDeletion(deletion));
+  store.dispatch(mergeLog(incoming));
+  expect(selectSweepSteps(store.getState(), sweep.id)).toHaveLength(3);
 });
 
 describe('conflicts', () => {

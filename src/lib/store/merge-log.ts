@@ -4,6 +4,7 @@ import type { ShotString } from '../model/shot-string';
 import { commitLogChange } from './commit-log-change';
 import { applyLogChange, type LogState } from './log-reducer';
 import { isShotStringVisible, selectRecordingShotString } from './log-selectors';
+import { appendMissingShots, copyDeviceFields } from './merge-shots';
 import { editRecord } from './records';
 import { resolveConflicts, sortByLastEdit } from './resolve-conflicts';
 import type { AppThunk } from './types';
@@ -24,14 +25,24 @@ function indexById<Type extends LogRecord>(records: Type[]): Record<string, Type
   return Object.fromEntries(oldestFirst.map((record) => [record.id, record]));
 }
 
+function getNewerRecord<Type extends LogRecord>(incoming: Type, local: Type): Type {
+  return incoming.updatedAt > local.updatedAt ? incoming : local;
+}
+
 function mergeCollection<Type extends LogRecord>(
   local: Record<string, Type>,
   incoming: Record<string, Type>,
   isAccepted: (record: Type) => boolean,
+  mergeRecord: (incoming: Type, local: Type) => Type = getNewerRecord,
 ): { winners: Type[]; counts: MergeCounts } {
   const records = Object.values(incoming);
   const accepted = records.filter(isAccepted);
-  const winners = accepted.filter(({ id, updatedAt }) => updatedAt > (local[id]?.updatedAt ?? -1));
+  const winners = accepted
+    .map((record) => {
+      const localRecord = local[record.id];
+      return localRecord ? mergeRecord(record, localRecord) : record;
+    })
+    .filter((record) => record !== local[record.id]);
   const addedCount = winners.filter(({ id }) => !local[id]).length;
   const counts = {
     addedCount,
@@ -42,18 +53,14 @@ function mergeCollection<Type extends LogRecord>(
   return { winners, counts };
 }
 
-/** Keeps what only the local copy has: device fields, additional shots and a running recording. */
-function keepLocalData(incoming: ShotString, local: ShotString | undefined): ShotString {
-  if (!local) return incoming;
-  const shots = incoming.shots.map((shot, offset) => {
-    const localShot = local.shots[offset];
-    const isSameShot =
-      localShot?.source === shot.source && localShot.velocityMps === shot.velocityMps;
-    return isSameShot ? { ...localShot, ...shot } : shot;
-  });
-  const allShots = [...shots, ...local.shots.slice(shots.length)];
-  const changes = { shots: allShots, status: local.status };
-  return editRecord({ ...incoming, shots }, changes, incoming.updatedAt);
+/** Returns the newer copy with the shots of both, and with the local status and device fields. */
+function mergeShotString(incoming: ShotString, local: ShotString): ShotString {
+  const [newer, older] =
+    incoming.updatedAt > local.updatedAt
+      ? [{ ...incoming, shots: copyDeviceFields(incoming.shots, local.shots) }, local]
+      : [local, incoming];
+  const changes = { shots: appendMissingShots(newer.shots, older.shots), status: local.status };
+  return editRecord(newer, changes, newer.updatedAt);
 }
 
 function mergeCollections(local: LogState, log: Log): { winners: Log; result: MergeResult } {
@@ -79,6 +86,7 @@ function mergeCollections(local: LogState, log: Log): { winners: Log; result: Me
       !isPurged(shotString.id) &&
       !local.shotStrings[shotString.id]?.deletedAt &&
       isShotStringVisible(parents, shotString),
+    mergeShotString,
   );
   const requiredIds = new Set(
     shotStrings.winners.flatMap(({ gunId, sweepStep }) => [gunId, sweepStep?.sweepId]),
@@ -102,9 +110,7 @@ function mergeCollections(local: LogState, log: Log): { winners: Log; result: Me
       guns: guns.winners,
       userProjectiles: projectiles.winners,
       sweeps: sweeps.winners,
-      shotStrings: shotStrings.winners.map((winner) =>
-        keepLocalData(winner, local.shotStrings[winner.id]),
-      ),
+      shotStrings: shotStrings.winners,
     },
     result: {
       guns: guns.counts,

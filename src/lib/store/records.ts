@@ -9,6 +9,10 @@ export function createRecord({ createId, getCurrentTimeMs }: StoreDependencies):
   return { id: createId(), createdAt: nowMs, updatedAt: nowMs, deletedAt: null };
 }
 
+function isDeepEqual(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
 /**
  * Returns `record` itself if `changes` changes nothing; an undefined field is no change. Otherwise
  * `updatedAt` advances, even if the clock has been set back.
@@ -19,8 +23,7 @@ export function editRecord<Type extends LogRecord>(
   nowMs: number,
 ): Type {
   const changedEntries = Object.entries(changes).filter(
-    ([field, value]) =>
-      value !== undefined && JSON.stringify(value) !== JSON.stringify(record[field as keyof Type]),
+    ([field, value]) => value !== undefined && !isDeepEqual(value, record[field as keyof Type]),
   );
   if (changedEntries.length === 0) return record;
   const updatedAt = Math.max(nowMs, record.updatedAt + 1);

@@ -13,6 +13,7 @@ import {
   startTestPhone,
   type TestPhone,
 } from '../../../test/start-test-phone';
+import { commitLogChange } from '../store/commit-log-change';
 import { deleteGun, deleteShotString, UNDO_TIMEOUT_MS } from '../store/deletion-thunks';
 import { copyProjectile } from '../store/shot-string-records';
 import { setBestShotString, updateShotString } from '../store/shot-string-thunks';
@@ -85,6 +86,18 @@ test('keeps the newer of two edits on both phones', async () => {
   first.controls.network.setAirplaneMode(false);
   await restoreBackup(first);
   expect(first.store.getState().log.shotStrings[id]?.label).toBe('Newer');
+});
+
+test('uploads the shots that a newer edit on another phone has removed from the server', async () => {
+  const { first, second, id } = await startTwoPhones();
+  const stored = first.store.getState().log.shotStrings[id]!;
+  const shots = buildShots([...stored.shots.map((shot) => shot.velocityMps), 290]);
+  const extended = { ...stored, shots, updatedAt: Date.now() };
+  await first.applyThunk(commitLogChange({ saved: { shotStrings: [extended] } }));
+  await runTimers(1000);
+  await second.applyThunk(updateShotString(id, { label: 'Newer' }));
+  await restoreBackup(first);
+  expect(first.server.getUserData()?.shotStrings.get(id)).toMatchObject({ label: 'Newer', shots });
 });
 
 test('two phones with conflicting best marks converge and stop uploading', async () => {
