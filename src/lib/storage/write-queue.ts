@@ -70,7 +70,13 @@ export function createWriteQueue(
   }
 
   function enqueue(writes: Write[]): void {
-    for (const write of writes) pendingWrites.push(write);
+    for (const write of writes) {
+      // Each shot rewrites its whole string, so a lasting failure would accumulate every version.
+      // The first element stays, because it may be in progress.
+      const supersedesLast = pendingWrites.length > 1 && pendingWrites.at(-1)?.key === write.key;
+      if (hasWriteFailed && supersedesLast) pendingWrites.pop();
+      pendingWrites.push(write);
+    }
   }
 
   return { enqueue, flush };

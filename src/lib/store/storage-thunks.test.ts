@@ -210,6 +210,20 @@ describe('writing', () => {
     expect(storage.entries.get(getSliceKey('settings'))).toContain('dark');
   });
 
+  test('does not grow the queue with each edit of one record while writes fail', async () => {
+    const { store } = await renameGunWithFailure();
+    for (const name of ['A', 'B', 'C']) store.dispatch(updateGun(TEST_GUN_ID, { name }));
+    expect(selectPendingWriteCount(store.getState())).toBe(2);
+  });
+
+  test('stores an edit that is made during the retry of a failed write', async () => {
+    const { store, storage } = await renameGunWithFailure();
+    Object.assign(storage, { shouldFailWrites: false, writeDelayMs: 10 });
+    for (const name of ['First', 'Second']) store.dispatch(updateGun(TEST_GUN_ID, { name }));
+    await jest.runAllTimersAsync();
+    expect(storage.entries.get(GUN_KEY)).toContain('Second');
+  });
+
   test('counts down the pending writes', async () => {
     const { store, storage } = await createTestStore({ guns: [buildGun()] });
     storage.writeDelayMs = 10;
