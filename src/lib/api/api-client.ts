@@ -47,11 +47,21 @@ const communityFigureSchema = z.object({
   contributorCount: z.int().min(0),
 });
 
+/** With the `u` flag, the surrogate range matches only an unpaired surrogate. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+
+/** Replaces the characters that PostgreSQL cannot store, for which the server rejects a string. */
+function serialiseBody(body: unknown): string {
+  return JSON.stringify(body, (_key, value: unknown) =>
+    typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTER_PATTERN, '\ufffd') : value,
+  );
+}
+
 export function createApiClient({
   apiBaseUrl,
   fetch,
 }: Pick<CloudDependencies, 'apiBaseUrl' | 'fetch'>): ApiClient {
-  const options = { baseUrl: apiBaseUrl, fetch };
+  const options = { baseUrl: apiBaseUrl, fetch, bodySerializer: serialiseBody };
 
   function createSessionApi(sessionToken: string): SessionApi {
     const headers = { Authorization: `Bearer ${sessionToken}` };

@@ -81,6 +81,12 @@ describe('uploading', () => {
     expect(phone.server.getUserData()?.guns.get(TEST_GUN_ID)?.name).toBe('Renamed');
   });
 
+  test('replaces NUL and an unpaired surrogate, which the server rejects', async () => {
+    const shotString = buildShotString({ label: '🎯 \0 \ud83c' });
+    const { server } = await startSignedInPhone({ log: { shotStrings: [shotString] } });
+    expect(server.getUserData()?.shotStrings.get(shotString.id)?.label).toBe('🎯 \ufffd \ufffd');
+  });
+
   test('sends a sweep edit', async () => {
     const sweep = buildSweep();
     const phone = await startSignedInPhone({
