@@ -5,6 +5,7 @@ import {
   startSignedInPhone,
   startTestPhone,
 } from '../../../test/start-test-phone';
+import { getSliceKey } from '../storage/stored-format';
 import { setSharingEnabled } from '../store/backup-thunks';
 
 /** Sharing is enabled, and the string with `id` was finished as the session expired. */
@@ -110,6 +111,29 @@ describe('a different user', () => {
     await phone.cloudService.confirmUserChange();
     await runTimers();
     expect(phone.server.getUserData('second')?.shotStrings.size).toBe(2);
+  });
+
+  test('receives nothing without confirming when the stored account is unreadable', async () => {
+    const phone = await startSignedInPhone({ log: { shotStrings: [buildShotString()] } });
+    await runTimers(100);
+    phone.storage.entries.set(getSliceKey('account'), '{');
+    const restarted = await restartTestPhone(phone);
+    restarted.controls.googleSignIn.setAccountId('second');
+    await restarted.signIn();
+    expect(phone.server.getUserData('second')?.shotStrings.size).toBe(0);
+  });
+
+  test('inherits no sharing choice after a restart that follows failed writes', async () => {
+    const phone = await startSignedInPhone();
+    await phone.applyThunk(setSharingEnabled(true));
+    await runTimers(100);
+    phone.storage.shouldFailWrites = true;
+    phone.cloudService.signOut();
+    phone.controls.googleSignIn.setAccountId('second');
+    await phone.signIn();
+    await phone.cloudService.confirmUserChange();
+    await (await restartTestPhone(phone)).recordString();
+    expect(phone.server.getUserData('second')?.contributions.size).toBe(0);
   });
 
   test('is asked about sharing again, and inherits no contribution', async () => {

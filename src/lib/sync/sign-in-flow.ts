@@ -1,8 +1,9 @@
 import type { ApiClient, Session } from '../api/api-client';
 import type { GoogleSignIn } from '../dependencies';
 import { selectAccount } from '../store/account-slice';
+import { flushWrites } from '../store/storage-thunks';
 import { selectSyncActivity, type SignInStatus, signInStatusChanged } from '../store/sync-slice';
-import type { AppStore } from '../store/types';
+import type { AppStore, RootState } from '../store/types';
 
 export interface SignInFlow {
   /** Reports its progress and its outcome in `signInStatus`. */
@@ -17,6 +18,12 @@ interface SignInFlowOptions {
   apiClient: ApiClient;
   googleSignIn: GoogleSignIn;
   startSession(session: Session): Promise<void>;
+}
+
+/** Backup records without a stored `userId` belong to an account whose slice was unreadable. */
+function needsConfirmation(state: RootState, newUserId: string): boolean {
+  const { userId } = selectAccount(state);
+  return userId === null ? Object.keys(state.log.backupRecords).length > 0 : userId !== newUserId;
 }
 
 export function createSignInFlow({
@@ -47,8 +54,8 @@ export function createSignInFlow({
       if (result.status !== 'ok') {
         return setStatus(result.status === 'unavailable' ? 'serverUnavailable' : 'failed');
       }
-      const { userId } = selectAccount(store.getState());
-      if (userId === null || userId === result.data.userId) return acceptSession(result.data);
+      if (!needsConfirmation(store.getState(), result.data.userId))
+        return acceptSession(result.data);
       unconfirmedSession = result.data;
       setStatus('confirmingUser');
     },
@@ -58,7 +65,9 @@ export function createSignInFlow({
       const session = unconfirmedSession;
       unconfirmedSession = null;
       setStatus('signingIn');
-      await acceptSession(session);
+      // If the end of the previous session is not stored, a restart would resume it with this token.
+      if (await store.dispatch(flushWrites())) await acceptSession(session);
+      else setStatus('failed');
     },
 
     cancelUserChange() {
