@@ -15,6 +15,8 @@ const contributionStateSchema = z.object({
   /** Identifies the contribution that the server holds. Null if it holds none. */
   fingerprint: z.string().nullable(),
   isRejected: z.boolean(),
+  /** True from disabling sharing until the server confirms that it holds no contribution. */
+  isCancelled: z.boolean().default(false),
 });
 
 /** What the server has answered about one string. `id` is the string's id. */

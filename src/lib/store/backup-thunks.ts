@@ -17,6 +17,7 @@ export const UNSENT_CONTRIBUTION: ContributionState = {
   checkedUpdatedAt: null,
   fingerprint: null,
   isRejected: false,
+  isCancelled: false,
 };
 
 /** Creates each record that does not exist yet. */
@@ -54,13 +55,25 @@ export function forgetAccount(): AppThunk {
   };
 }
 
+/** The server may hold an unconfirmed contribution, so that one is queued for withdrawal. */
+function cancelUnsentContributions(): AppThunk {
+  return (dispatch, getState) => {
+    const { backupRecords, shotStrings } = getState().log;
+    const changes = Object.values(backupRecords).flatMap(({ id, contribution }) => {
+      if (!contribution || contribution.fingerprint !== null) return [];
+      const isConfirmedAbsent =
+        contribution.checkedUpdatedAt === shotStrings[id]?.updatedAt && !contribution.isRejected;
+      const cancelled = { ...UNSENT_CONTRIBUTION, isCancelled: true };
+      return [{ id, contribution: isConfirmedAbsent ? null : cancelled }];
+    });
+    dispatch(updateBackupRecords(changes));
+  };
+}
+
 /** Disabling also cancels the unsent contributions, so enabling again does not send them. */
 export function setSharingEnabled(isEnabled: boolean): AppThunk {
-  return (dispatch, getState) => {
-    const cancellations = Object.values(getState().log.backupRecords)
-      .filter(({ contribution }) => !isEnabled && contribution?.fingerprint === null)
-      .map(({ id }) => ({ id, contribution: null }));
-    dispatch(updateBackupRecords(cancellations));
+  return (dispatch) => {
+    if (!isEnabled) dispatch(cancelUnsentContributions());
     dispatch(sharingChanged(isEnabled));
   };
 }

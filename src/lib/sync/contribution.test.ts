@@ -22,6 +22,17 @@ function getContributions({ server }: TestPhone) {
   return [...server.getUserData()!.contributions.values()];
 }
 
+/** The server holds one contribution, and the phone has not received the response. */
+async function startPhoneWithLostResponse() {
+  const phone = await startSharingPhone();
+  phone.server.switches.isDroppingResponses = true;
+  await phone.recordString();
+  await runTimers(2000);
+  expect(getContributions(phone)).toHaveLength(1);
+  phone.server.switches.isDroppingResponses = false;
+  return phone;
+}
+
 describe('buildContribution', () => {
   test('holds only the string id, the catalogue id and the plateau', () => {
     const shotString = buildShotString({
@@ -121,6 +132,39 @@ test('an exclusion withdraws a contribution whose response was lost', async () =
   await phone.applyThunk(toggleShotExclusion(id, 1));
   await runTimers(4000);
   expect(getContributions(phone)).toEqual([]);
+});
+
+test('disabling sharing withdraws a contribution whose response was lost', async () => {
+  const phone = await startPhoneWithLostResponse();
+  await phone.applyThunk(setSharingEnabled(false));
+  await runTimers(4000);
+  expect(getContributions(phone)).toEqual([]);
+});
+
+test('withdraws a cancelled contribution after a restart with sharing enabled again', async () => {
+  const phone = await startPhoneWithLostResponse();
+  await phone.applyThunk(setSharingEnabled(false));
+  await phone.applyThunk(setSharingEnabled(true));
+  expect(getContributions(await restartTestPhone(phone))).toEqual([]);
+});
+
+test('disabling sharing withdraws a contribution that is awaiting its response', async () => {
+  const phone = await startSharingPhone();
+  phone.server.switches.delayMs = 1000;
+  await phone.recordString();
+  await runTimers(1000);
+  expect(getContributions(phone)).toHaveLength(1);
+  await phone.applyThunk(setSharingEnabled(false));
+  await runTimers(2000);
+  expect(getContributions(phone)).toEqual([]);
+});
+
+test('disabling sharing sends no request for a string that has no contribution', async () => {
+  const phone = await startSharingPhone();
+  await phone.recordString([280]);
+  const requestCount = phone.server.requests.length;
+  await phone.applyThunk(setSharingEnabled(false));
+  expect(phone.server.requests).toHaveLength(requestCount);
 });
 
 test('an exclusion while sharing is disabled withdraws the contribution', async () => {

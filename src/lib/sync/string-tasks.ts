@@ -1,7 +1,7 @@
-import type { BackupRecord } from '../model/backup-record';
+import type { BackupRecord, ContributionState } from '../model/backup-record';
 import type { ShotString } from '../model/shot-string';
-import { updateBackupRecords } from '../store/backup-thunks';
-import type { AppThunk } from '../store/types';
+import { UNSENT_CONTRIBUTION, updateBackupRecords } from '../store/backup-thunks';
+import type { AppThunk, RootState } from '../store/types';
 import { buildContribution, getFingerprint, selectIsSharing } from './contribution';
 import type { SessionManager, SessionResult } from './session-manager';
 import { buildStringUpload, getRevision, type UploadRecords } from './string-upload';
@@ -56,38 +56,36 @@ export function uploadDeletion(session: SessionManager, shotStringId: string): T
   };
 }
 
+function selectContributionState(state: RootState, shotStringId: string): ContributionState {
+  return state.log.backupRecords[shotStringId]?.contribution ?? UNSENT_CONTRIBUTION;
+}
+
 /** Sends, replaces or withdraws a contribution. While sharing is disabled it only withdraws. */
 export function updateContribution(session: SessionManager, shotString: ShotString): TaskThunk {
   return async (dispatch, getState) => {
     const { id, updatedAt } = shotString;
-    const sentFingerprint = getState().log.backupRecords[id]?.contribution?.fingerprint ?? null;
-    const contribution = buildContribution(shotString);
+    const previous = selectContributionState(getState(), id);
+    const contribution = previous.isCancelled ? null : buildContribution(shotString);
+
     let fingerprint = contribution && getFingerprint(contribution);
-
-    let result: SessionResult;
+    let status: TaskStatus = 'ok';
     if (contribution && selectIsSharing(getState())) {
-      result = await session.callApi((api) => api.saveContribution(contribution));
-    } else if (contribution && fingerprint === sentFingerprint) {
-      result = { status: 'ok', data: undefined };
-    } else {
-      // Also without `sentFingerprint`: the response to an earlier contribution may have been lost.
+      ({ status } = await session.callApi((api) => api.saveContribution(contribution)));
+    } else if (!contribution || fingerprint !== previous.fingerprint) {
+      // Also if `previous.fingerprint` is null: an earlier response may have been lost.
       fingerprint = null;
-      result = await session.callApi((api) => api.withdrawContribution(id));
+      ({ status } = await session.callApi((api) => api.withdrawContribution(id)));
     }
 
-    function getChanges(
-      heldFingerprint: string | null,
-      isRejected: boolean,
-    ): Partial<BackupRecord> {
-      if (heldFingerprint === null && !selectIsSharing(getState())) return { contribution: null };
-      return {
-        contribution: { checkedUpdatedAt: updatedAt, fingerprint: heldFingerprint, isRejected },
-      };
-    }
+    // A cancellation during the request stays in the queue.
+    if (selectContributionState(getState(), id).isCancelled !== previous.isCancelled) return status;
+    const checked = { ...previous, checkedUpdatedAt: updatedAt };
+    const isEligible =
+      fingerprint !== null || (selectIsSharing(getState()) && !previous.isCancelled);
     return dispatch(
-      recordResponse(id, result.status, {
-        ok: getChanges(fingerprint, false),
-        rejected: getChanges(sentFingerprint, true),
+      recordResponse(id, status, {
+        ok: { contribution: isEligible ? { ...checked, fingerprint, isRejected: false } : null },
+        rejected: { contribution: { ...checked, isRejected: true } },
       }),
     );
   };
