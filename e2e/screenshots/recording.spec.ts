@@ -32,7 +32,6 @@ test('a full fill', async ({ page, openApp, controls, captureScreen, t }) => {
   await captureScreen('live-string-not-connected');
   await connectChronograph(page, t);
   await captureScreen('live-string-ready');
-  await page.getByRole('status').waitFor({ state: 'hidden' });
   for (const velocityMps of SCRIPTS.regulatedFill) await controls.chronograph.fireShot(velocityMps);
   await captureScreen('live-string');
   await pressButton(page, t('recording.finish'));
