@@ -29,7 +29,7 @@ export const RecordingHeader = memo(function RecordingHeader({
 
 const styles = StyleSheet.create({
   subtitle: {
-    marginTop: -10,
+    marginTop: -8,
     marginBottom: 8,
     marginLeft: 56,
     marginRight: SCREEN_MARGIN,

@@ -22,7 +22,7 @@ export function Header({ title, subtitle, children }: HeaderProps): ReactElement
     <Row style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Column grow style={styles.titles}>
-        <Text role="heading" variant="appBar" numberOfLines={subtitle || children ? 1 : 2}>
+        <Text role="heading" variant="appBar" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? <Caption numberOfLines={2}>{subtitle}</Caption> : null}
