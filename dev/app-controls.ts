@@ -15,7 +15,7 @@ import { createLargeSampleLog, createSampleLog } from './sample-log';
 
 /** Each change waits for the storage to load, and resolves after it is written. */
 export interface AppControls {
-  mergeLog(log: Partial<Log>): Promise<void>;
+  storeLog(log: Partial<Log>): Promise<void>;
   loadSampleLog(): Promise<void>;
   loadLargeSampleLog(): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
@@ -42,7 +42,7 @@ export function createAppControls(store: AppStore): AppControls {
   }
 
   return {
-    mergeLog: storeLog,
+    storeLog,
     loadSampleLog: () => storeLog(createSampleLog()),
     loadLargeSampleLog: () => storeLog(createLargeSampleLog()),
     async updateSettings(changes) {

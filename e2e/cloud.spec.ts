@@ -135,7 +135,7 @@ test('an expired session asks for sign-in, and then resumes', async ({
   await expectNoAccessibilityViolations(page);
   await signIn(page, t);
   await forceStatus(page, `${apiUrl}/strings/*`, 401);
-  await controls.app.mergeLog({ guns: [buildGun()], shotStrings: [buildShotString()] });
+  await controls.app.storeLog({ guns: [buildGun()], shotStrings: [buildShotString()] });
   await expect(page.getByText('Your session has expired')).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await page.unrouteAll();

@@ -77,7 +77,7 @@ test('saves the chosen string of a file with several', async ({ page }) => {
 
 test('scrolls to the missing projectile on a small phone', async ({ page, controls }) => {
   const gun = buildGun({ id: randomUUID(), name: 'New rifle' });
-  await controls.app.mergeLog({ guns: [gun] });
+  await controls.app.storeLog({ guns: [gun] });
   await page.setViewportSize({ width: 320, height: 568 });
   await page.reload();
   await pressButton(page, /New rifle/);

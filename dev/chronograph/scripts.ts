@@ -23,8 +23,6 @@ export const SCRIPTS = {
   ],
 } as const satisfies Record<string, readonly number[]>;
 
-export type ScriptName = keyof typeof SCRIPTS;
-
 /** Five shots per hammer setting, with means of 250, 265, 275, 278, 279 and 279.4 m/s. */
 export const SWEEP_STEPS_MPS: readonly (readonly number[])[] = [
   [248.1, 251.6, 250.4, 248.8, 251.1],

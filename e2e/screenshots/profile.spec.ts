@@ -47,11 +47,11 @@ test('backup', async ({ page, openApp, controls, captureScreen, t, apiUrl }) => 
   await page.getByText(t('backup.restoreUnchanged')).waitFor();
   await captureScreen('profile-sharing-choice');
   await pressButton(page, t('communitySharing.accept'));
-  await controls.app.mergeLog(buildLog(24));
+  await controls.app.storeLog(buildLog(24));
   await page.getByText(t('backup.idle')).waitFor();
   await captureScreen('profile-backed-up');
   await controls.network.setAirplaneMode(true);
-  await controls.app.mergeLog(buildLog(3));
+  await controls.app.storeLog(buildLog(3));
   await captureScreen('profile-offline');
   await forceStatus(page, `${apiUrl}/strings/*`, 503);
   await controls.network.setAirplaneMode(false);

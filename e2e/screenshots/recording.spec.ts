@@ -13,7 +13,7 @@ test('rack', async ({ page, openApp, controls, captureScreen, t }) => {
   await captureScreen('rack-empty');
   await controls.app.loadSampleLog();
   await captureScreen('rack');
-  await controls.app.mergeLog(buildRecordingLog({}, { name: 'Weihrauch HW100', createdAt: 0 }));
+  await controls.app.storeLog(buildRecordingLog({}, { name: 'Weihrauch HW100', createdAt: 0 }));
   await page.getByText(t('resume.string')).waitFor();
   await captureScreen('rack-resume');
 });

@@ -1,4 +1,6 @@
+import { MIN_TOUCH_SIZE } from '../../src/lib/theme/metrics';
 import { findClippedText } from './clipped-text';
+import { findSmallTargets } from './small-targets';
 import { waitForStableDom } from './stable-dom';
 import { expect, test as appTest } from './test';
 
@@ -8,7 +10,7 @@ interface CaptureOptions {
 }
 
 interface ScreenshotFixtures {
-  /** Writes screenshots/<project>/<name>.png. Clipped text fails the test after it has finished. */
+  /** Writes screenshots/<project>/<name>.png. Clipped text or a small target fails the test. */
   captureScreen(name: string, options?: CaptureOptions): Promise<void>;
 }
 
@@ -26,6 +28,8 @@ export const test = appTest.extend<ScreenshotFixtures>({
           ),
       );
       expect.soft(problems, `clipped text in ${name}`).toEqual([]);
+      const smallTargets = await page.evaluate(findSmallTargets, MIN_TOUCH_SIZE);
+      expect.soft(smallTargets, `small touch targets in ${name}`).toEqual([]);
     });
   },
 });

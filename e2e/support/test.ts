@@ -43,7 +43,7 @@ export const test = baseTest.extend<AppFixtures>({
       );
       await page.goto('/');
       if (settings) await controls.app.updateSettings(settings);
-      if (log) await controls.app.mergeLog(log);
+      if (log) await controls.app.storeLog(log);
     }),
 
   t: ({ locale }, provide) => provide(createI18n(findDeviceLanguage([locale ?? 'en'])).t),

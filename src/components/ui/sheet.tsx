@@ -1,11 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Keyboard,
@@ -22,7 +15,7 @@ import { useAppTheme } from '../hooks/use-app-theme';
 import { useLocalization } from '../hooks/use-localization';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
-import { SheetHostContext } from './sheet-host';
+import { useRegisterSheet } from './open-sheets';
 import { Row } from './stack';
 import { Text } from './text';
 
@@ -54,14 +47,13 @@ export function Sheet({
   const { colors } = useAppTheme();
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
-  const registerSheet = useContext(SheetHostContext);
   const [opacity] = useState(() => new Animated.Value(0));
   const isFullHeight = layout === 'fullHeight';
   useAndroidBack(onClose);
   // `KeyboardAvoidingView` misses a keyboard that opened before it mounted, which would cover the
   // sheet. A layout effect runs before the portal mounts a field with `autoFocus`.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => registerSheet?.(), [registerSheet]);
+  useRegisterSheet();
   useEffect(() => {
     const options = { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: false };
     const animation = Animated.timing(opacity, options);

@@ -13,6 +13,7 @@ import { CONTROL_HEIGHT, CONTROL_RADIUS, SCREEN_MARGIN } from '../../lib/theme/m
 import { useAppTheme } from '../hooks/use-app-theme';
 import type { Action } from './banner';
 import { Button } from './button';
+import { useIsSheetOpen } from './open-sheets';
 import { Text } from './text';
 
 /** Clears a screen's footer or the tab bar. */
@@ -35,6 +36,7 @@ export function useShowSnackbar(): (content: SnackbarContent) => void {
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isSheetOpen = useIsSheetOpen();
   const [content, setContent] = useState<SnackbarContent | null>(null);
   useEffect(() => {
     if (!content) return;
@@ -51,8 +53,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
           role="status"
           style={[
             styles.snackbar,
+            // At the bottom it would cover a sheet's fields.
+            isSheetOpen
+              ? { top: insets.top + SCREEN_MARGIN }
+              : { bottom: insets.bottom + BOTTOM_OFFSET },
             {
-              bottom: insets.bottom + BOTTOM_OFFSET,
               backgroundColor: colors.surfaceVariant,
               borderColor: colors.onSurfaceVariant,
             },

@@ -3,7 +3,7 @@ import { chisquare, normal } from 'jstat';
 import alea from 'seedrandom/lib/alea';
 import { calculateStatistics, type Interval } from './statistics';
 
-export const MIN_INTERVAL_SHOT_COUNT = 3;
+const MIN_INTERVAL_SHOT_COUNT = 3;
 const LOWER_PROBABILITY = 0.025;
 const UPPER_PROBABILITY = 0.975;
 const BOOTSTRAP_SAMPLE_COUNT = 1000;

@@ -1,7 +1,7 @@
 import { createVelocityNodes, SortedRun, type VelocityNode } from './sorted-run';
 import { ROUNDING_TOLERANCE } from './tolerance';
 
-export const MIN_PLATEAU_SHOT_COUNT = 5;
+const MIN_PLATEAU_SHOT_COUNT = 5;
 /** The greatest distance of a plateau shot from the plateau's median, as a fraction of it. */
 export const PLATEAU_TOLERANCE = 0.015;
 

@@ -5,7 +5,7 @@ import type { Sweep } from '../model/sweep';
 import type { Knee } from './knee';
 import { getShotStringStatistics } from './shot-string-analysis';
 
-export const MIN_BEST_TUNE_SHOT_COUNT = 10;
+const MIN_BEST_TUNE_SHOT_COUNT = 10;
 
 /** Orders one gun's strings: the marked one, then lowest SD with n ≥ 10, then newest. */
 export function rankShotStrings(shotStrings: readonly ShotString[]): ShotString[] {

@@ -35,7 +35,7 @@ export function formatHammerSetting({ decimalMark }: Formatters, setting: string
 }
 
 /** "Hammer 3.5". */
-export function describeHammerSetting({ t, formatters }: Localization, setting: string): string {
+function describeHammerSetting({ t, formatters }: Localization, setting: string): string {
   return t('tune.hammer', { setting: formatHammerSetting(formatters, setting) });
 }
 
