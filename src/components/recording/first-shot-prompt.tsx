@@ -1,12 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useChronographState } from '../hooks/use-chronograph-state';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
 /** Takes the position of the last shot until there is one. */
 export function FirstShotPrompt(): ReactElement {
+  return (
+    <View style={{ paddingTop: useIsCompact() ? 0 : 96 }}>
+      <Prompt />
+    </View>
+  );
+}
+
+function Prompt(): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const { connection } = useChronographState();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   createContext,
   memo,
@@ -18,14 +17,12 @@ import { useAppSelector } from '../../lib/store/hooks';
 import { selectGun } from '../../lib/store/log-selectors';
 import { CARD_GAP } from '../../lib/theme/metrics';
 import { useLocalization } from '../hooks/use-localization';
+import { List } from '../ui/list';
 import { LIST_CONTENT_STYLE } from '../ui/screen';
 import { Column } from '../ui/stack';
 import { ShotRow } from './shot-row';
 import { ShotSheet } from './shot-sheet';
 import { useToggleExclusion } from './use-toggle-exclusion';
-
-/** A new row at the top must appear in view, not scroll the list to keep the old rows still. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 interface ShotListProps {
   shotString: ShotString;
@@ -98,11 +95,10 @@ const ShotRows = memo(function ShotRows({
 
   return (
     <>
-      <FlashList
+      <List
         data={orderedShots}
         keyExtractor={getShotKey}
         renderItem={renderShot}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={ListHeader}
       />

@@ -89,6 +89,7 @@ export function ButtonRow({ children }: { children: ReactNode[] }): ReactElement
 const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
+    minWidth: MIN_TOUCH_SIZE,
     borderRadius: CONTROL_RADIUS,
     paddingHorizontal: 12,
     paddingVertical: 4,

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { List } from './list';
 
 /** A list below a search field. A new `query` scrolls back to the first result. */
 export function SearchResultList<Item>({
@@ -11,11 +12,10 @@ export function SearchResultList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
   return (
-    <FlashList
+    <List
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}
     />
   );

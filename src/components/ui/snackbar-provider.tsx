@@ -17,7 +17,7 @@ import { useIsSheetOpen } from './open-sheets';
 import { Text } from './text';
 
 /** Clears a screen's footer or the tab bar. */
-const BOTTOM_OFFSET = CONTROL_HEIGHT + 28;
+const BOTTOM_OFFSET = CONTROL_HEIGHT + 24;
 
 interface SnackbarContent {
   message: string;
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     right: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: CONTROL_HEIGHT + 6,
     paddingRight: 4,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { Gun } from '../../../lib/model/gun';
 import { selectBestShotString, selectGunShotStrings } from '../../../lib/store/gun-selectors';
@@ -9,6 +8,7 @@ import { ShotStringCard } from '../../shots/shot-string-card';
 import { Button } from '../../ui/button';
 import { CardGap } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
+import { List } from '../../ui/list';
 import { LIST_CONTENT_STYLE, ScrollContent } from '../../ui/screen';
 import { GunNotes } from './gun-notes';
 
@@ -39,11 +39,10 @@ export function ShotStringList({ gun }: { gun: Gun }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       data={shotStrings}
       keyExtractor={({ id }) => id}
       // A new best tune is inserted at the top, and must not be scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: shotString }) => (
         <ShotStringCard
           shotString={shotString}

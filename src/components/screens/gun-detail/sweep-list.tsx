@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../../lib/store/hooks';
 import { selectRecordingShotString } from '../../../lib/store/log-selectors';
@@ -7,6 +6,7 @@ import { selectGunSweepAnalyses } from '../../../lib/store/sweep-selectors';
 import { useLocalization } from '../../hooks/use-localization';
 import { CardGap } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
+import { List } from '../../ui/list';
 import { LIST_CONTENT_STYLE, ScrollContent } from '../../ui/screen';
 import { SweepCard } from './sweep-card';
 
@@ -36,7 +36,7 @@ export function SweepList({ gunId }: { gunId: string }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       data={analyses}
       extraData={recordingSweepId}
       keyExtractor={({ sweep }) => sweep.id}
@@ -48,7 +48,6 @@ export function SweepList({ gunId }: { gunId: string }): ReactElement {
         />
       )}
       ItemSeparatorComponent={CardGap}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );

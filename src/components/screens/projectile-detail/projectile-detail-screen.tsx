@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { findCatalogueProjectile } from '../../../lib/catalogue/catalogue';
@@ -10,6 +9,7 @@ import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { ShotStringSummaryRow } from '../../shots/shot-string-summary-row';
 import { Header } from '../../ui/header';
+import { List } from '../../ui/list';
 import { ListHeading } from '../../ui/list-heading';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
 import { Screen } from '../../ui/screen';
@@ -41,7 +41,7 @@ export function ProjectileDetailScreen({
       header={<Header title={t(`projectile.kinds.${projectile.kind}`)} />}
       footer={<Actions projectile={projectile} />}
     >
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({ shotString }) => shotString.id}
         ListHeaderComponent={

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { analyseShotString } from '../../../lib/analysis/shot-string-analysis';
-import { describeProjectile, describeTune, joinDetails } from '../../../lib/i18n/descriptions';
+import { describeProjectile, describeTune } from '../../../lib/i18n/descriptions';
 import type { RackRow } from '../../../lib/store/gun-selectors';
 import { ShotStringSparkline } from '../../charts/shot-string-sparkline';
 import { useIsCompact } from '../../hooks/use-is-compact';
@@ -48,12 +48,12 @@ function FeaturedTune({ kind, shotString }: NonNullable<RackRow['featured']>): R
             <Icon name="star" size={15} color="tertiary" />
           </View>
         )}
-        <Caption style={styles.fill}>
-          {joinDetails([
-            describeProjectile(localization, shotString.projectile),
-            describeTune(localization, shotString),
-          ])}
-        </Caption>
+        <Row grow wrap style={styles.setup}>
+          <Caption style={styles.shrink}>
+            {describeProjectile(localization, shotString.projectile)}
+          </Caption>
+          <Caption style={styles.shrink}>{describeTune(localization, shotString)}</Caption>
+        </Row>
       </Row>
       <Row justify="space-between" style={styles.figures}>
         <Figure
@@ -91,7 +91,8 @@ function InlineStatistic({ label, value }: { label: string; value: string }): Re
 const styles = StyleSheet.create({
   card: { gap: 4 },
   name: { flex: 1, marginTop: 2 },
-  fill: { flex: 1 },
+  setup: { columnGap: 12 },
+  shrink: { flexShrink: 1 },
   figures: { marginTop: 4 },
   details: { columnGap: 20 },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectRackRows } from '../../../lib/store/gun-selectors';
@@ -11,6 +10,7 @@ import { ResumeBanner } from '../../recording/resume-banner';
 import { Button } from '../../ui/button';
 import { CardGap } from '../../ui/divider';
 import { TabHeader } from '../../ui/header';
+import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { EmptyRack } from './empty-rack';
 import { GunCard } from './gun-card';
@@ -34,7 +34,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
         <EmptyRack onAddGun={addGun} />
       ) : (
         <>
-          <FlashList
+          <List
             data={rows}
             keyExtractor={({ gun }) => gun.id}
             renderItem={({ item: row }) => (
