@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/lib/chronograph/emitter';
 import type { CloudDependencies } from '../../src/lib/dependencies';
 
 export interface FakeNetwork extends Pick<CloudDependencies, 'connectivity' | 'fetch'> {
@@ -6,15 +7,15 @@ export interface FakeNetwork extends Pick<CloudDependencies, 'connectivity' | 'f
 
 /** Passes requests to `onlineFetch`, except in airplane mode. */
 export function createFakeNetwork(onlineFetch: CloudDependencies['fetch']): FakeNetwork {
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const connectivityChanges = createEmitter<[boolean]>();
   let isConnected = true;
 
   return {
     connectivity: {
       onChange(listener) {
-        listeners.add(listener);
+        const unsubscribe = connectivityChanges.subscribe(listener);
         listener(isConnected);
-        return () => listeners.delete(listener);
+        return unsubscribe;
       },
     },
     async fetch(request) {
@@ -24,7 +25,7 @@ export function createFakeNetwork(onlineFetch: CloudDependencies['fetch']): Fake
     controls: {
       setAirplaneMode(isEnabled) {
         isConnected = !isEnabled;
-        listeners.forEach((listener) => listener(isConnected));
+        connectivityChanges.emit(isConnected);
       },
     },
   };

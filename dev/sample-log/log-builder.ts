@@ -1,7 +1,8 @@
+import { getStepFields } from '../../src/lib/store/sweep-steps';
 import uuid from 'react-native-uuid';
 import { alea } from 'seedrandom';
 import type { Gun } from '../../src/lib/model/gun';
-import { isInRange, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../../src/lib/model/limits';
+import { isPlausibleVelocity } from '../../src/lib/model/limits';
 import type { Log } from '../../src/lib/model/log';
 import type { Projectile } from '../../src/lib/model/projectile';
 import type { LogRecord } from '../../src/lib/model/record';
@@ -84,12 +85,7 @@ export class LogBuilder {
     this.log.sweeps.push(sweep);
 
     for (const { settingValue, ...fill } of steps) {
-      this.addString(gun, fill, {
-        projectile: sweep.projectile,
-        hammerSetting: isHammerSweep ? String(settingValue) : sweep.hammerSetting,
-        regulatorPressureBar: isHammerSweep ? sweep.regulatorPressureBar : settingValue,
-        sweepStep: { sweepId: sweep.id, settingValue },
-      });
+      this.addString(gun, fill, getStepFields(sweep, settingValue));
     }
   }
 
@@ -105,7 +101,7 @@ export class LogBuilder {
     return Array.from({ length: shotCount }, (_, offset) => {
       const index = offset + 1;
       const velocityMps = Math.round(this.drawVelocityMps(fill, index) * 10) / 10;
-      const excluded = !isInRange(velocityMps, PLAUSIBLE_VELOCITY_RANGE_MPS);
+      const excluded = !isPlausibleVelocity(velocityMps);
       return { index, velocityMps, source: 'device', excluded };
     });
   }

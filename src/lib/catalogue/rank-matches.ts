@@ -1,11 +1,10 @@
-import { findNominalCalibre } from '../units/calibre';
+import { findNominalCalibre, MILLIMETRES_PER_INCH } from '../units/calibre';
 import type { SearchDocument } from './search-document';
 import { isNumber, parseQuery, type QueryTerm } from './search-query';
 
 const EXACT_MATCH_SCORE = 3;
 const PARTIAL_MATCH_SCORE = 1;
 const WHOLE_NAME_BONUS = 1;
-const MILLIMETRES_PER_INCH = 25.4;
 
 /** Returns 0 for a document that the term does not match. */
 type TermScorer = (searchDocument: SearchDocument) => number;

@@ -1,9 +1,7 @@
 import type { Units } from '../model/settings';
-import { findNominalCalibre } from '../units/calibre';
+import { findNominalCalibre, MILLIMETRES_PER_INCH } from '../units/calibre';
 import { convertToUnit, UNIT_SYMBOLS, type Unit } from '../units/conversion';
 import type { BallisticsData } from './ballistics-data';
-
-const MILLIMETRES_PER_INCH = 25.4;
 
 export interface BallisticsFigure {
   name:

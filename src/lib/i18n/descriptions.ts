@@ -1,13 +1,12 @@
 import type { Projectile } from '../model/projectile';
 import type { ShotString } from '../model/shot-string';
-import type { Formatters } from '../units/formatters';
+import { NO_BREAK_SPACE, type Formatters } from '../units/formatters';
 import type { Localization } from './localization';
 
 type TuneSettings = Pick<ShotString, 'hammerSetting' | 'regulatorPressureBar'>;
 
 const PLAIN_NUMBER_PATTERN = /^-?\d+[.,]\d+$/;
 
-const NO_BREAK_SPACE = '\u00A0';
 /** A part of this length fits on one line of the narrowest screen, also in large text. */
 const MAX_UNBREAKABLE_LENGTH = 18;
 

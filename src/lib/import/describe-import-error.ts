@@ -1,8 +1,8 @@
 import type { Localization } from '../i18n/localization';
-import { MAX_SHOTS_PER_STRING } from '../model/limits';
+import { BYTES_PER_MEGABYTE, MAX_SHOTS_PER_STRING } from '../model/limits';
 import type { ImportErrorCode } from './import-error';
 import { MAX_SHOT_FILE_BYTES } from './parse-shot-file';
-import { BYTES_PER_MEGABYTE, type PickFileErrorCode } from './pick-text-file';
+import { type PickFileErrorCode } from './pick-text-file';
 
 /** States the cause and the remedy. */
 export function describeImportError(

@@ -1,6 +1,6 @@
 import { MAX_SHOTS_PER_STRING } from '../model/limits';
 import { ImportError } from './import-error';
-import { isExtremeLabel, isPlainVelocityLabel, isStatisticLabel, parseLabel } from './label';
+import { isPlainVelocityLabel, isSummaryLabel, parseLabel } from './label';
 import { MAX_LINE_LENGTH, MAX_SKIPPED_CELL_COUNT } from './limits';
 import { isNumberLine } from './split-list-line';
 import { extractUnits, type StatedUnit } from './velocity-unit';
@@ -38,7 +38,7 @@ function classifyLine(line: string): ListLine {
   const text = remainder.replace(BULLET_PATTERN, '').replace(TRAILING_ENERGY_PATTERN, '').trim();
   const labelText = LEADING_LABEL_PATTERN.exec(text)?.[0] ?? '';
   const label = parseLabel(labelText);
-  if (isStatisticLabel(label) || isExtremeLabel(label)) return { kind: 'statistic', text, units };
+  if (isSummaryLabel(label)) return { kind: 'statistic', text, units };
 
   const isLabelled = isPlainVelocityLabel({ ...label, units }) && /[:=,;\t][ "]*$/.test(labelText);
   const content = isLabelled ? removeLabel(text, labelText) : removeMarkedNumbering(text);

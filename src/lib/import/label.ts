@@ -54,6 +54,10 @@ export function isStatisticLabel(label: Label): boolean {
   return hasWord(label, STATISTIC_WORDS) && hasOnlyWords(label, STATISTIC_WORDS, EXTREME_WORDS);
 }
 
-export function isExtremeLabel(label: Label): boolean {
+function isExtremeLabel(label: Label): boolean {
   return hasWord(label, EXTREME_WORDS) && hasOnlyWords(label, EXTREME_WORDS);
+}
+
+export function isSummaryLabel(label: Label): boolean {
+  return isStatisticLabel(label) || isExtremeLabel(label);
 }

@@ -1,10 +1,11 @@
+import { BYTES_PER_MEGABYTE } from '../model/limits';
 import { findTables } from './find-tables';
 import { ImportError, type ImportErrorCode } from './import-error';
 import type { ParsedShotString } from './parsed-shot-string';
 import { readList } from './read-list';
 import { readTables } from './read-tables';
 
-export const MAX_SHOT_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_SHOT_FILE_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 /** A ZIP signature (xlsx, ods, numbers), or the bytes of an xls signature that survive decoding. */
 const WORKBOOK_PATTERN = /^(?:PK\u0003\u0004|[^]{1,2}\u0011[^]{1,3}\u001a)/;

@@ -1,7 +1,5 @@
 import type { FilePicker } from '../dependencies';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
 export type PickFileErrorCode = 'fileTooLarge' | 'readFailed';
 
 export type PickTextFileResult =

@@ -1,6 +1,6 @@
 import type { Table } from './find-tables';
 import { ImportError } from './import-error';
-import { hasWord, isExtremeLabel, isStatisticLabel, parseLabel, type Label } from './label';
+import { hasWord, isStatisticLabel, isSummaryLabel, parseLabel, type Label } from './label';
 import type { ParsedShot } from './parsed-shot-string';
 import type { Row } from './split-rows';
 import type { TableLayout } from './table-layout';
@@ -29,10 +29,6 @@ function hasLabel(row: Row, isMatch: (label: Label) => boolean): boolean {
 function readShotNumber(row: Row, layout: TableLayout): number | null {
   const match = SHOT_NUMBER_CELL_PATTERN.exec(getCell(row, layout.shotNumberColumn));
   return match ? Number(match[1]) : null;
-}
-
-function isSummaryLabel(label: Label): boolean {
-  return isStatisticLabel(label) || isExtremeLabel(label);
 }
 
 function isShotInNumberedTable(row: Row, layout: TableLayout): boolean {

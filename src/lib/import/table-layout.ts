@@ -1,9 +1,8 @@
 import { PLAUSIBLE_VELOCITY_RANGE_MPS } from '../model/limits';
 import {
   hasWord,
-  isExtremeLabel,
   isPlainVelocityLabel,
-  isStatisticLabel,
+  isSummaryLabel,
   parseLabel,
   rankVelocityLabel,
   type Label,
@@ -50,7 +49,7 @@ function countColumns(row: Row): number {
 /** True for `Units velocity;fps`, `Average,nan,fps` and other rows that describe the shots. */
 export function isDescriptionRow(row: Row): boolean {
   const label = parseLabel(row.find((cell) => cell !== '') ?? '');
-  return hasWord(label, UNIT_WORDS) || isStatisticLabel(label) || isExtremeLabel(label);
+  return hasWord(label, UNIT_WORDS) || isSummaryLabel(label);
 }
 
 /** Returns null unless `row` is the header of a table with a velocity column and another column. */

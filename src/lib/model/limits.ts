@@ -21,6 +21,12 @@ export const MAX_STEPS_PER_SWEEP = 50;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
 
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 export function isInRange(value: number, range: Range): boolean {
   return value >= range.min && value <= range.max;
+}
+
+export function isPlausibleVelocity(velocityMps: number): boolean {
+  return isInRange(velocityMps, PLAUSIBLE_VELOCITY_RANGE_MPS);
 }

@@ -5,7 +5,7 @@ import { commitLogChange } from './commit-log-change';
 import { applyLogChange, type LogState } from './log-reducer';
 import { isShotStringVisible, selectRecordingShotString } from './log-selectors';
 import { appendMissingShots, copyDeviceFields } from './merge-shots';
-import { editRecord } from './records';
+import { editRecord, indexById } from './records';
 import { resolveConflicts, sortByLastEdit } from './resolve-conflicts';
 import type { AppThunk } from './types';
 
@@ -18,12 +18,6 @@ export interface MergeCounts {
 }
 
 export type MergeResult = Record<keyof Log, MergeCounts>;
-
-/** Keys records by id. Where an id repeats, the newest copy wins. */
-function indexById<Type extends LogRecord>(records: Type[]): Record<string, Type> {
-  const oldestFirst = [...records].sort((first, second) => first.updatedAt - second.updatedAt);
-  return Object.fromEntries(oldestFirst.map((record) => [record.id, record]));
-}
 
 function getNewerRecord<Type extends LogRecord>(incoming: Type, local: Type): Type {
   return incoming.updatedAt > local.updatedAt ? incoming : local;

@@ -40,3 +40,9 @@ export function getRecord<Type>(collection: Record<string, Type>, id: string): T
 export function sortNewestFirst<Type extends LogRecord>(records: readonly Type[]): Type[] {
   return [...records].sort((first, second) => second.createdAt - first.createdAt);
 }
+
+/** Keys records by id. Where an id repeats, the copy with the greatest `updatedAt` remains. */
+export function indexById<Type extends LogRecord>(records: Type[]): Record<string, Type> {
+  const oldestFirst = [...records].sort((first, second) => first.updatedAt - second.updatedAt);
+  return Object.fromEntries(oldestFirst.map((record) => [record.id, record]));
+}

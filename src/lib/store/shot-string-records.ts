@@ -1,4 +1,4 @@
-import { isInRange, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../model/limits';
+import { isPlausibleVelocity } from '../model/limits';
 import { projectileSchema, type Projectile } from '../model/projectile';
 import type { LogRecord } from '../model/record';
 import type { Shot, ShotString } from '../model/shot-string';
@@ -30,10 +30,6 @@ export function createShotString(record: LogRecord, setup: ShotStringSetup): Sho
     status: 'recording',
     shots: [],
   };
-}
-
-export function isPlausibleVelocity(velocityMps: number): boolean {
-  return isInRange(velocityMps, PLAUSIBLE_VELOCITY_RANGE_MPS);
 }
 
 export function createShot(index: number, fields: Omit<Shot, 'index' | 'excluded'>): Shot {

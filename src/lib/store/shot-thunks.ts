@@ -1,16 +1,11 @@
-import { MAX_SHOTS_PER_STRING } from '../model/limits';
+import { isPlausibleVelocity, MAX_SHOTS_PER_STRING } from '../model/limits';
 import type { Reading } from '../model/reading';
 import type { Shot, ShotString } from '../model/shot-string';
 import { commitLogChange } from './commit-log-change';
 import { selectRecordingShotString, selectSweepSteps } from './log-selectors';
 import { readingNotRecorded, shotStringContinued } from './recording-slice';
 import { createRecord, editRecord, getRecord } from './records';
-import {
-  createShot,
-  createShotString,
-  isPlausibleVelocity,
-  switchRecording,
-} from './shot-string-records';
+import { createShot, createShotString, switchRecording } from './shot-string-records';
 import { hasLaterStep } from './sweep-steps';
 import type { AppThunk, RootState } from './types';
 

@@ -1,3 +1,4 @@
+import { indexById } from '../store/records';
 import { shallowEqual } from 'react-redux';
 import type { Log } from '../model/log';
 import { restoreFailed, restoreFinished } from '../store/account-slice';
@@ -8,10 +9,6 @@ import type { AppThunk } from '../store/types';
 import type { SessionManager } from './session-manager';
 import type { TaskThunk } from './string-tasks';
 import { getRevision, getUploadRecords } from './string-upload';
-
-function indexById<Type extends { id: string }>(records: Type[]): Record<string, Type> {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
-}
 
 /** Records the server's revision of each string, so only a newer local copy is uploaded. */
 function mergeBackupPage(page: Log): AppThunk {

@@ -1,3 +1,5 @@
+export const MILLIMETRES_PER_INCH = 25.4;
+
 export interface NominalCalibre {
   calibreMm: number;
   inchName: string;

@@ -4,7 +4,7 @@ import { findNominalCalibre } from './calibre';
 import { createQuantityFormats, type Quantity, type QuantityFormat } from './quantity';
 
 const MISSING_VALUE = '—';
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '−';
 
 /** Turns stored values (m/s, bar, grains, joules) into text in the user's language and units. */

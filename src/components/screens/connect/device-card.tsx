@@ -1,3 +1,4 @@
+import { NO_BREAK_SPACE } from '../../../lib/units/formatters';
 import type { ReactElement } from 'react';
 import type { DiscoveredDevice } from '../../../lib/chronograph/chronograph';
 import { joinDetails } from '../../../lib/i18n/descriptions';
@@ -36,7 +37,7 @@ export function DeviceCard({
           pairedDevice &&
             t('connect.lastUsed', { date: formatters.formatDate(pairedDevice.lastConnectedAt) }),
           batteryPercent !== null && t('connect.battery', { percent: batteryPercent }),
-          rssiDbm !== null && `${formatters.formatNumber(rssiDbm)}\u00A0dBm`,
+          rssiDbm !== null && `${formatters.formatNumber(rssiDbm)}${NO_BREAK_SPACE}dBm`,
         ])}
         trailing={rssiDbm !== null && <Icon name={getSignalIcon(rssiDbm)} color={color} />}
         onPress={onPress}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { getShotStringStatistics } from '../../../lib/analysis/shot-string-analysis';
 import type { VelocityUnit } from '../../../lib/import/parsed-shot-string';
-import { PLAUSIBLE_VELOCITY_RANGE_MPS } from '../../../lib/model/limits';
+import { isPlausibleVelocity, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../../../lib/model/limits';
 import type { ShotString } from '../../../lib/model/shot-string';
-import { isPlausibleVelocity } from '../../../lib/store/shot-string-records';
 import { UNIT_SYMBOLS } from '../../../lib/units/conversion';
 import { ShotChart } from '../../charts/shot-chart';
 import { useLocalization } from '../../hooks/use-localization';

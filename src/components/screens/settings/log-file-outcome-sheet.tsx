@@ -1,5 +1,5 @@
+import { BYTES_PER_MEGABYTE } from '../../../lib/model/limits';
 import type { ReactElement } from 'react';
-import { BYTES_PER_MEGABYTE } from '../../../lib/import/pick-text-file';
 import { MAX_LOG_FILE_BYTES } from '../../../lib/log-file/log-file-format';
 import type { MergeResult } from '../../../lib/store/merge-log';
 import { useLocalization } from '../../hooks/use-localization';
