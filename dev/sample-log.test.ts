@@ -1,4 +1,4 @@
-import { findKnee } from '../src/lib/analysis/knee';
+import { buildCurve, findKnee } from '../src/lib/analysis/knee';
 import { findPlateau } from '../src/lib/analysis/plateau';
 import { MAX_LABEL_LENGTH } from '../src/lib/model/limits';
 import { logSchema } from '../src/lib/model/log';
@@ -45,7 +45,7 @@ describe('the sample log', () => {
         velocitiesMps: shots.map((shot) => shot.velocityMps),
       }));
 
-    expect(findKnee(steps, sweep.settingOrder).status).toBe(status);
+    expect(findKnee(buildCurve(steps, sweep.settingOrder)).status).toBe(status);
   });
 
   it('has a full fill with one exclusion and a drop-off', () => {

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/icon';
 import { Column } from '../ui/stack';
-import { Caption, Text } from '../ui/text';
+import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { Field, type FieldProps, useInputBoxStyle } from './field';
 
 interface PickerFieldProps extends FieldProps {
   value: string | null;
-  description?: string;
   placeholder: string;
   onPress: () => void;
 }
@@ -16,7 +15,6 @@ interface PickerFieldProps extends FieldProps {
 /** A field whose value is chosen in a searchable list. */
 export function PickerField({
   value,
-  description,
   placeholder,
   onPress,
   ...fieldProps
@@ -33,7 +31,6 @@ export function PickerField({
           <Text variant="title" weight="regular" color={value ? 'onSurface' : 'onSurfaceVariant'}>
             {value ?? placeholder}
           </Text>
-          {description !== undefined && <Caption>{description}</Caption>}
         </Column>
         <Icon name="magnify" color="onSurfaceVariant" />
       </Touchable>

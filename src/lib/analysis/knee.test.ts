@@ -1,7 +1,8 @@
+import type { SettingOrder } from '../model/sweep';
 import fc from 'fast-check';
 import { SWEEP_VECTORS } from '../../../test/analysis-vectors';
 import { convertToUnit } from '../units/conversion';
-import { findKnee, type StepSample } from './knee';
+import { buildCurve, findKnee, type StepSample } from './knee';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 
@@ -22,9 +23,13 @@ const stepsArbitrary = fc.array(
 );
 const settingOrderArbitrary = fc.constantFrom('ascending' as const, 'descending' as const);
 
+function findStepsKnee(steps: readonly StepSample[], settingOrder: SettingOrder) {
+  return findKnee(buildCurve(steps, settingOrder));
+}
+
 describe('findKnee', () => {
   it.each(SWEEP_VECTORS)('matches the vector: $name', ({ steps, settingOrder, expected }) => {
-    expect(findKnee(steps, settingOrder)).toMatchObject(expected);
+    expect(findStepsKnee(steps, settingOrder)).toMatchObject(expected);
   });
 
   it('pools steps with an equal setting', () => {
@@ -32,7 +37,7 @@ describe('findKnee', () => {
       ...buildSteps([250, 265, 275, 277, 279]),
       { settingValue: 4, velocitiesMps: [279, 279, 279] },
     ];
-    expect(findKnee(steps, 'ascending')).toMatchObject({ stepNumber: 4, meanMps: 278 });
+    expect(findStepsKnee(steps, 'ascending')).toMatchObject({ stepNumber: 4, meanMps: 278 });
   });
 
   it.each([
@@ -43,7 +48,7 @@ describe('findKnee', () => {
   ])(
     'gives the provisional reasons $expected for $meansMps',
     ({ meansMps, scatterMps, expected }) => {
-      expect(findKnee(buildSteps(meansMps, scatterMps), 'ascending')).toMatchObject({
+      expect(findStepsKnee(buildSteps(meansMps, scatterMps), 'ascending')).toMatchObject({
         provisionalReasons: expected,
       });
     },
@@ -54,7 +59,7 @@ describe('findKnee', () => {
       settingValue,
       velocitiesMps: Array(shotCount).fill(280.1),
     }));
-    expect(findKnee(steps, 'ascending')).toEqual({ status: 'notRising' });
+    expect(findStepsKnee(steps, 'ascending')).toEqual({ status: 'notRising' });
   });
 
   it('gives the same result for any firing order', () => {
@@ -63,7 +68,9 @@ describe('findKnee', () => {
     );
     fc.assert(
       fc.property(permutations, settingOrderArbitrary, ([steps, shuffledSteps], settingOrder) => {
-        expect(findKnee(shuffledSteps, settingOrder)).toEqual(findKnee(steps, settingOrder));
+        expect(findStepsKnee(shuffledSteps, settingOrder)).toEqual(
+          findStepsKnee(steps, settingOrder),
+        );
       }),
       PROPERTY_OPTIONS,
     );
@@ -76,8 +83,8 @@ describe('findKnee', () => {
     });
     fc.assert(
       fc.property(stepsArbitrary, settingOrderArbitrary, (steps, settingOrder) => {
-        const knee = findKnee(steps, settingOrder);
-        expect(findKnee(steps.map(convertToPsi), settingOrder)).toEqual(
+        const knee = findStepsKnee(steps, settingOrder);
+        expect(findStepsKnee(steps.map(convertToPsi), settingOrder)).toEqual(
           knee.status === 'found' ? convertToPsi(knee) : knee,
         );
       }),
@@ -94,7 +101,9 @@ describe('findKnee', () => {
           settingValue,
           velocitiesMps: [250 + slope * settingValue],
         }));
-        expect(findKnee(steps, 'ascending').status).toBe(slope > 0 ? 'stillRising' : 'notRising');
+        expect(findStepsKnee(steps, 'ascending').status).toBe(
+          slope > 0 ? 'stillRising' : 'notRising',
+        );
       }),
       PROPERTY_OPTIONS,
     );

@@ -57,11 +57,7 @@ export function calculateGain(previous: CurvePoint, current: CurvePoint): number
 }
 
 /** Finds the first step from which every gain stays at or below 25% of the maximum gain. */
-export function findKnee(steps: readonly StepSample[], settingOrder: SettingOrder): Knee {
-  return findCurveKnee(buildCurve(steps, settingOrder));
-}
-
-export function findCurveKnee(curve: readonly CurvePoint[]): Knee {
+export function findKnee(curve: readonly CurvePoint[]): Knee {
   if (curve.length < MIN_KNEE_STEP_COUNT) return { status: 'tooFewSteps' };
 
   const changes = pairs(curve, (from, to) => ({ from, to, gain: calculateGain(from, to) }));

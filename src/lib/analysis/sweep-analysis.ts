@@ -8,7 +8,7 @@ import {
   buildCurve,
   calculateGain,
   type CurvePoint,
-  findCurveKnee,
+  findKnee,
   isWithinNoise,
   type Knee,
 } from './knee';
@@ -78,7 +78,7 @@ export function analyseSweep(
       return { shotString, settingValue, velocitiesMps: getShotStringVelocities(shotString) };
     });
   const curve = buildCurve(samples, sweep.settingOrder);
-  const knee = findCurveKnee(curve);
+  const knee = findKnee(curve);
 
   const steps = groupBySetting(samples, sweep.settingOrder).map(
     ({ settingValue, members: [{ shotString }, ...duplicates] }): AnalysedStep => {

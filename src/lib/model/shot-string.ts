@@ -3,7 +3,7 @@ import { MAX_SHOTS_PER_STRING } from './limits';
 import { projectileSchema } from './projectile';
 import { labelSchema, optionalPressureSchema, recordIdSchema, recordSchema } from './record';
 
-export const shotSchema = z.object({
+const shotSchema = z.object({
   /** Starts at 1, never changes, and identifies the shot within its string. */
   index: z.number().min(1),
   velocityMps: z.number().min(0),
@@ -16,7 +16,7 @@ export const shotSchema = z.object({
 });
 
 /** A sweep's steps are the shot strings that refer to it. The string's label names the step. */
-export const sweepStepSchema = z.object({
+const sweepStepSchema = z.object({
   sweepId: recordIdSchema,
   /** A number on the hammer's own scale, or a regulator pressure in bar. */
   settingValue: z.number(),
