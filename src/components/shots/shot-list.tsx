@@ -1,3 +1,4 @@
+import { exceedsEnergyLimit } from '../../lib/analysis/energy-limit';
 import {
   createContext,
   memo,
@@ -86,7 +87,7 @@ const ShotRows = memo(function ShotRows({
           energyLimitJoules === null ? 'energy' : 'preciseEnergy',
           energyJoules,
         )}
-        isOverLimit={!shot.excluded && energyJoules > (energyLimitJoules ?? Infinity)}
+        isOverLimit={exceedsEnergyLimit(shot, projectile.weightGr, energyLimitJoules ?? Infinity)}
         onPress={selectShot}
         onToggleExclusion={toggleExclusion}
       />

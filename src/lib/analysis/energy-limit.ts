@@ -1,4 +1,4 @@
-import type { ShotString } from '../model/shot-string';
+import type { Shot, ShotString } from '../model/shot-string';
 import { calculateEnergyJoules } from './energy';
 
 export interface EnergyLimitExceedance {
@@ -7,15 +7,23 @@ export interface EnergyLimitExceedance {
   maxEnergyJoules: number;
 }
 
-/** Compares unrounded energies. Returns null without a limit or an included shot above it. */
+/** Compares the unrounded energy. An excluded shot never exceeds the limit. */
+export function exceedsEnergyLimit(
+  { excluded, velocityMps }: Shot,
+  weightGr: number,
+  energyLimitJoules: number,
+): boolean {
+  return !excluded && calculateEnergyJoules(velocityMps, weightGr) > energyLimitJoules;
+}
+
+/** Returns null without a limit or an included shot above it. */
 export function findEnergyLimitExceedance(
   { shots, projectile }: Pick<ShotString, 'shots' | 'projectile'>,
   energyLimitJoules: number | null,
 ): EnergyLimitExceedance | null {
   if (energyLimitJoules === null) return null;
-  const exceedingShots = shots.filter(
-    ({ excluded, velocityMps }) =>
-      !excluded && calculateEnergyJoules(velocityMps, projectile.weightGr) > energyLimitJoules,
+  const exceedingShots = shots.filter((shot) =>
+    exceedsEnergyLimit(shot, projectile.weightGr, energyLimitJoules),
   );
   if (exceedingShots.length === 0) return null;
   const maxVelocityMps = Math.max(...exceedingShots.map((shot) => shot.velocityMps));

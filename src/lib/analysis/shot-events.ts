@@ -1,3 +1,4 @@
+import { isStepComplete } from './step-completion';
 import type { ShotString } from '../model/shot-string';
 import { findEnergyLimitExceedance } from './energy-limit';
 import { analyseShotString } from './shot-string-analysis';
@@ -18,14 +19,16 @@ export function findShotEvents(
 ): ShotEvent[] {
   const hasDropOff = (shotString: ShotString): boolean =>
     analyseShotString(shotString).plateau?.dropOffIndex != null;
-  const isStepComplete = (shotString: ShotString): boolean =>
-    shotsPerStep !== null && analyseShotString(shotString).statistics.shotCount >= shotsPerStep;
+  const completesStep =
+    shotsPerStep !== null &&
+    isStepComplete(current, shotsPerStep) &&
+    !isStepComplete(previous, shotsPerStep);
   const exceedingIndexes = findEnergyLimitExceedance(current, energyLimitJoules)?.shotIndexes;
 
   const events: ShotEvent[] = [];
   if (current.shots.at(-1)?.excluded) events.push('excluded');
   if (exceedingIndexes?.some((index) => index > previous.shots.length)) events.push('overLimit');
   if (hasDropOff(current) && !hasDropOff(previous)) events.push('dropOff');
-  if (isStepComplete(current) && !isStepComplete(previous)) events.push('stepComplete');
+  if (completesStep) events.push('stepComplete');
   return events;
 }

@@ -120,6 +120,15 @@ export function getStepNumber({ steps }: SweepAnalysis, settingValue: number): n
   return steps.slice(0, offset).filter(({ stepNumber }) => stepNumber !== null).length + 1;
 }
 
+/** The difference of the two rounded estimates, so that the displayed figures add up. */
+export function roundEstimatedShotsLost({
+  estimatedShotsLost,
+  estimatedShotsPerFill,
+}: CostRow): number | null {
+  if (estimatedShotsLost === null || estimatedShotsPerFill === null) return null;
+  return Math.round(estimatedShotsPerFill + estimatedShotsLost) - Math.round(estimatedShotsPerFill);
+}
+
 function buildCostRow(previous: MeasuredStep, current: MeasuredStep): CostRow {
   const { estimatedShotsPerFill } = current.step;
   return {

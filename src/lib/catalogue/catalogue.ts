@@ -20,3 +20,7 @@ export function findCatalogueModel(id: string): CatalogueModel | undefined {
 export function findCatalogueProjectile(id: string): Projectile | undefined {
   return CATALOGUE_PROJECTILES.find((projectile) => projectile.id === id);
 }
+
+export function getModelName({ maker, model }: CatalogueModel): string {
+  return `${maker} ${model}`;
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type CatalogueModel, findCatalogueModel } from '../catalogue/catalogue';
+import { findCatalogueModel, getModelName, type CatalogueModel } from '../catalogue/catalogue';
 import type { Localization } from '../i18n/localization';
 import {
   CALIBRE_RANGE_MM,
@@ -32,10 +32,6 @@ export const ENERGY_LIMIT_SHORTCUTS = [
   { value: 6, unit: 'footPound' },
   { value: 12, unit: 'footPound' },
 ] as const;
-
-export function getModelName({ maker, model }: CatalogueModel): string {
-  return `${maker} ${model}`;
-}
 
 /** The calibres in which the catalogue model is made, or else every nominal calibre. */
 export function getCalibreChoicesMm(catalogueModelId: string | null): number[] {

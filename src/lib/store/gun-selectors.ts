@@ -43,8 +43,12 @@ export const selectRackRows = createSelector(
   },
 );
 
+export function selectRackRow(state: RootState, gunId: string): RackRow | undefined {
+  return selectRackRows(state).find(({ gun }) => gun.id === gunId);
+}
+
 export function selectBestShotString(state: RootState, gunId: string): ShotString | undefined {
-  const featured = selectRackRows(state).find(({ gun }) => gun.id === gunId)?.featured;
+  const featured = selectRackRow(state, gunId)?.featured;
   return featured?.kind === 'best' ? featured.shotString : undefined;
 }
 

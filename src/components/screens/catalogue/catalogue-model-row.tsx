@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
-import { getModelName } from '../../../lib/forms/gun-form';
+import { getModelName, type CatalogueModel } from '../../../lib/catalogue/catalogue';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import { useLocalization } from '../../hooks/use-localization';
 import { Chevron, ListRow } from '../../ui/list-row';

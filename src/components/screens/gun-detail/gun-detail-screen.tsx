@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import type { Localization } from '../../../lib/i18n/localization';
 import type { Gun } from '../../../lib/model/gun';
-import { selectRackRows } from '../../../lib/store/gun-selectors';
+import { selectRackRow } from '../../../lib/store/gun-selectors';
 import { useAppSelector } from '../../../lib/store/hooks';
 import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +22,7 @@ export function GunDetailScreen({ navigation, route }: ScreenProps<'GunDetail'>)
   const { gunId } = route.params;
   const localization = useLocalization();
   const { t } = localization;
-  const row = useAppSelector(selectRackRows).find(({ gun }) => gun.id === gunId);
+  const row = useAppSelector((state) => selectRackRow(state, gunId));
   const [chosenList, setChosenList] = useState<'strings' | 'sweeps' | null>(null);
   if (!row) return <MissingRecordScreen />;
   const { gun, shotStringCount, sweepCount } = row;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { deleteGun } from '../../../lib/store/deletion-thunks';
-import { selectRackRows } from '../../../lib/store/gun-selectors';
+import { selectRackRow } from '../../../lib/store/gun-selectors';
 import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectRecordingShotString } from '../../../lib/store/log-selectors';
 import { useLocalization } from '../../hooks/use-localization';
@@ -12,7 +12,7 @@ export function DeleteGunButton({ gunId }: { gunId: string }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
-  const row = useAppSelector(selectRackRows).find(({ gun }) => gun.id === gunId);
+  const row = useAppSelector((state) => selectRackRow(state, gunId));
   const recording = useAppSelector(selectRecordingShotString);
   // The Rack counts finished strings only, and the deletion also takes a recording one.
   const recordingCount = recording?.gunId === gunId && !recording.sweepStep ? 1 : 0;

@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { type CatalogueModel, findCatalogueModel } from '../../../lib/catalogue/catalogue';
-import { applyCatalogueModel, getModelName, type GunFormValues } from '../../../lib/forms/gun-form';
+import {
+  findCatalogueModel,
+  getModelName,
+  type CatalogueModel,
+} from '../../../lib/catalogue/catalogue';
+import { applyCatalogueModel, type GunFormValues } from '../../../lib/forms/gun-form';
 import { PickerField } from '../../forms/picker-field';
 import { useLocalization } from '../../hooks/use-localization';
 import { ModelPickerSheet } from './model-picker-sheet';

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CatalogueModel } from '../../../lib/catalogue/catalogue';
+import { getModelName, type CatalogueModel } from '../../../lib/catalogue/catalogue';
 import { searchModels } from '../../../lib/catalogue/search';
-import { getModelName } from '../../../lib/forms/gun-form';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import { SCREEN_MARGIN } from '../../../lib/theme/metrics';
 import { SearchField } from '../../forms/search-field';

@@ -13,7 +13,7 @@ import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
-import type { ImportSource } from './import-source';
+import type { ImportSource } from '../../../lib/import/import-source';
 import { ReviewStep } from './review-step';
 import { SourceStep } from './source-step';
 

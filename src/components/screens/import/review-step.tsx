@@ -24,7 +24,7 @@ import {
   getSelectedShotString,
   getVelocityUnit,
   type ImportSource,
-} from './import-source';
+} from '../../../lib/import/import-source';
 import { SourceFields } from './source-fields';
 
 interface ReviewStepProps {

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { getSelectedShotString, type ImportSource } from './import-source';
+import { getSelectedShotString, type ImportSource } from '../../../lib/import/import-source';
 
 const VELOCITY_UNITS = ['mps', 'fps'] as const;
 const SAMPLE_SHOT_COUNT = 3;

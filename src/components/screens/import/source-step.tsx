@@ -7,7 +7,7 @@ import { useLocalization } from '../../hooks/use-localization';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { FileCard } from './file-card';
-import { createImportSource, type ImportSource } from './import-source';
+import { createImportSource, type ImportSource } from '../../../lib/import/import-source';
 
 interface SourceStepProps {
   header: ReactElement;

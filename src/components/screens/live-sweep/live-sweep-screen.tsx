@@ -1,6 +1,6 @@
+import { isStepComplete } from '../../../lib/analysis/step-completion';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { getShotStringStatistics } from '../../../lib/analysis/shot-string-analysis';
 import { describeTune, joinDetails } from '../../../lib/i18n/descriptions';
 import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectGun, selectRecordingShotString } from '../../../lib/store/log-selectors';
@@ -56,7 +56,7 @@ export function LiveSweepScreen({
 
   const { sweep } = analysis;
   const lastShot = step.shots.at(-1);
-  const isStepComplete = getShotStringStatistics(step).shotCount >= sweep.shotsPerStep;
+  const isComplete = isStepComplete(step, sweep.shotsPerStep);
   const needsEndPressure =
     lastShot && step.startPressureBar !== null && step.endPressureBar === null;
   const hasCurve = analysis.curve.length > 0;
@@ -84,11 +84,11 @@ export function LiveSweepScreen({
         subtitle={joinDetails([sweep.projectile.name, describeTune(localization, sweep)])}
         isKeypadOpen={isKeypadOpen}
         onKeypadOpenChange={(isOpen) => navigation.setParams({ isKeypadOpen: isOpen })}
-        keypadIdleAction={isStepComplete ? nextStepAction : undefined}
+        keypadIdleAction={isComplete ? nextStepAction : undefined}
         mainButton={
           <Button
             {...nextStepAction}
-            variant={isStepComplete ? 'primary' : 'secondary'}
+            variant={isComplete ? 'primary' : 'secondary'}
             icon="arrow-right"
             disabled={!lastShot}
           />

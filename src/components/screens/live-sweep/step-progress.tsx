@@ -1,3 +1,4 @@
+import { isStepComplete } from '../../../lib/analysis/step-completion';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getShotStringStatistics } from '../../../lib/analysis/shot-string-analysis';
@@ -25,7 +26,7 @@ export function StepProgress({ analysis, step }: StepProgressProps): ReactElemen
   const { shotsPerStep } = sweep;
   const { settingValue } = step.sweepStep;
   const { shotCount } = getShotStringStatistics(step);
-  const isComplete = shotCount >= shotsPerStep;
+  const isComplete = isStepComplete(step, shotsPerStep);
   return (
     <Card style={styles.card}>
       <Row accessible role="group" gap={12} align="flex-end">

@@ -1,6 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CostRow, SweepAnalysis } from '../../../lib/analysis/sweep-analysis';
+import {
+  roundEstimatedShotsLost,
+  type CostRow,
+  type SweepAnalysis,
+} from '../../../lib/analysis/sweep-analysis';
 import type { Localization } from '../../../lib/i18n/localization';
 import { formatSetting } from '../../../lib/i18n/sweep-descriptions';
 import type { ColorToken } from '../../../lib/theme/palette';
@@ -29,15 +33,6 @@ function getGainCell({ formatters }: Localization, row: CostRow): Cell {
     text: `${formatters.formatDifference('velocity', row.velocityGainMps)} ${velocity.symbol}${noiseMark}`,
     detail: `${formatters.formatDifference('energy', row.energyGainJoules)} ${energy.symbol}`,
   };
-}
-
-/** The difference of the two rounded estimates, so that the displayed figures add up. */
-function roundEstimatedShotsLost({
-  estimatedShotsLost,
-  estimatedShotsPerFill,
-}: CostRow): number | null {
-  if (estimatedShotsLost === null || estimatedShotsPerFill === null) return null;
-  return Math.round(estimatedShotsPerFill + estimatedShotsLost) - Math.round(estimatedShotsPerFill);
 }
 
 /** A measured loss takes precedence over an estimated one. */

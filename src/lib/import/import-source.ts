@@ -1,4 +1,4 @@
-import type { ParsedShotString, VelocityUnit } from '../../../lib/import/parsed-shot-string';
+import type { ParsedShotString, VelocityUnit } from './parsed-shot-string';
 
 /** What was read, with the user's choices about it. */
 export interface ImportSource {
