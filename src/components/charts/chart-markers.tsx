@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { G, Line } from 'react-native-svg';
-import type { Plot } from '../../lib/charts/plot';
+import { Circle, G, Line } from 'react-native-svg';
+import type { Plot, Point } from '../../lib/charts/plot';
 import { findEnergyLimitY } from '../../lib/charts/shot-chart-geometry';
 import type { ColorToken } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
@@ -75,5 +75,27 @@ export function EnergyLimitLine({
         text={t('energyLimit.chartLabel', { limit })}
       />
     </G>
+  );
+}
+
+interface PointRingProps {
+  point: Point;
+  radius: number;
+  color: ColorToken;
+}
+
+/** Highlights the selected point, or the one that is recording. */
+export function PointRing({ point, radius, color }: PointRingProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Circle
+      cx={point.x}
+      cy={point.y}
+      r={radius}
+      fill="none"
+      stroke={colors[color]}
+      strokeOpacity={0.7}
+      strokeWidth={1.5}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import type { Size } from '../../lib/charts/plot';
 import {
   calculateShotChartGeometry,
@@ -13,7 +13,7 @@ import { useLocalization } from '../hooks/use-localization';
 import { ChartAxes } from './chart-axes';
 import { ChartFrame } from './chart-frame';
 import { ChartGestures } from './chart-gestures';
-import { EnergyLimitLine, VerticalMarker } from './chart-markers';
+import { EnergyLimitLine, PointRing, VerticalMarker } from './chart-markers';
 import { PointTooltip } from './point-tooltip';
 
 interface ShotChartProps {
@@ -50,7 +50,7 @@ function ShotPlot({
   );
   const { plot, points, band, dropOff } = geometry;
   const selectedPoint = points.find((point) => point.shot.index === selectedIndex);
-  const ringedPoint = selectedPoint ?? (shotString.status === 'recording' && points.at(-1));
+  const highlightedPoint = selectedPoint ?? (shotString.status === 'recording' && points.at(-1));
   return (
     <ChartGestures
       points={points}
@@ -97,15 +97,11 @@ function ShotPlot({
           />
         )}
         <ShotDots geometry={geometry} />
-        {ringedPoint && (
-          <Circle
-            cx={ringedPoint.x}
-            cy={ringedPoint.y}
-            r={8}
-            fill="none"
-            stroke={ringedPoint.role === 'droppedOff' ? colors.error : colors.primary}
-            strokeOpacity={0.7}
-            strokeWidth={1.5}
+        {highlightedPoint && (
+          <PointRing
+            point={highlightedPoint}
+            radius={8}
+            color={highlightedPoint.role === 'droppedOff' ? 'error' : 'primary'}
           />
         )}
       </Svg>

@@ -7,6 +7,7 @@ import type { Size } from '../../lib/charts/plot';
 import { findEnergyLimitY } from '../../lib/charts/shot-chart-geometry';
 import {
   calculateSweepChartGeometry,
+  type StepPoint,
   type SweepChartGeometry,
 } from '../../lib/charts/sweep-chart-geometry';
 import { joinDetails } from '../../lib/i18n/descriptions';
@@ -24,7 +25,7 @@ import { ChartAxes } from './chart-axes';
 import { ChartFrame } from './chart-frame';
 import { ChartGestures } from './chart-gestures';
 import { ChartLabel } from './chart-label';
-import { EnergyLimitLine, VerticalMarker } from './chart-markers';
+import { EnergyLimitLine, PointRing, VerticalMarker } from './chart-markers';
 import { PointTooltip } from './point-tooltip';
 
 const BAND_LABEL_WIDTH = 60;
@@ -74,10 +75,12 @@ function SweepPlot({
     settingFactor: formatters.quantities[SETTING_QUANTITIES[sweep.parameter]].factor,
   });
   const { plot, points, kneePoint } = geometry;
-  const [selectedPoint, currentPoint] = [selectedSettingValue, currentSettingValue].map((value) =>
-    points.find(({ step }) => value !== undefined && isSameSetting(step.settingValue, value)),
-  );
-  const ringedPoint = selectedPoint ?? currentPoint;
+  const findPoint = (settingValue: number | undefined): StepPoint | undefined =>
+    settingValue === undefined
+      ? undefined
+      : points.find(({ step }) => isSameSetting(step.settingValue, settingValue));
+  const selectedPoint = findPoint(selectedSettingValue);
+  const highlightedPoint = selectedPoint ?? findPoint(currentSettingValue);
   const { weightGr } = sweep.projectile;
   const limitY =
     energyLimitJoules === null ? null : findEnergyLimitY(plot, energyLimitJoules, weightGr);
@@ -114,17 +117,7 @@ function SweepPlot({
           <Path d={createDotsPath(points)} strokeWidth={geometry.dotDiameter} />
         </G>
         {kneePoint && <Circle cx={kneePoint.x} cy={kneePoint.y} r={6} fill={colors.tertiary} />}
-        {ringedPoint && (
-          <Circle
-            cx={ringedPoint.x}
-            cy={ringedPoint.y}
-            r={9}
-            fill="none"
-            stroke={colors.primary}
-            strokeOpacity={0.7}
-            strokeWidth={1.5}
-          />
-        )}
+        {highlightedPoint && <PointRing point={highlightedPoint} radius={9} color="primary" />}
       </Svg>
       {selectedPoint && (
         <PointTooltip

@@ -1,8 +1,7 @@
+import { DiscardSheet } from './discard-sheet';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useLocalization } from '../hooks/use-localization';
-import { ConfirmSheet } from '../ui/confirm-sheet';
 
 /** The header's back button and Android's send GO_BACK; the iOS swipe sends POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -17,7 +16,6 @@ interface DiscardGuard {
 /** Asks before going back from a form with unsaved input. Other navigation passes through. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const { t } = useLocalization();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isSaved = useRef(false);
   usePreventRemove(isDirty, ({ data: { action } }) => {
@@ -34,12 +32,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       navigation.goBack();
     },
     discardSheet: blockedAction && (
-      <ConfirmSheet
-        isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
+      <DiscardSheet
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

@@ -1,3 +1,4 @@
+import { DiscardSheet } from '../forms/discard-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +10,6 @@ import {
 import type { UserProjectileFields } from '../../lib/store/user-projectile-thunks';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
-import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { ProjectileFormFields } from './projectile-form-fields';
@@ -54,17 +54,7 @@ export function ProjectileFormSheet({
   }
 
   if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    );
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
   }
   return (
     <Sheet

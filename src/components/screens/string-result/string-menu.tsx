@@ -1,16 +1,14 @@
+import { RecordMenu } from '../../forms/record-menu';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { getShotStringTitle } from '../../../lib/i18n/descriptions';
 import type { ShotString } from '../../../lib/model/shot-string';
 import { deleteShotString } from '../../../lib/store/deletion-thunks';
 import { useAppDispatch } from '../../../lib/store/hooks';
 import { updateShotString } from '../../../lib/store/shot-string-thunks';
-import { RenameSheet } from '../../forms/rename-sheet';
 import { useLocalization } from '../../hooks/use-localization';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
 import { useLeaveSweep } from '../../sweeps/use-leave-sweep';
-import { ActionSheet } from '../../ui/action-sheet';
-import { IconButton } from '../../ui/icon-button';
 
 export function StringMenu({ shotString }: { shotString: ShotString }): ReactElement {
   const navigation = useNavigation();
@@ -19,8 +17,6 @@ export function StringMenu({ shotString }: { shotString: ShotString }): ReactEle
   const dispatch = useAppDispatch();
   const leaveSweep = useLeaveSweep();
   const showUndoSnackbar = useUndoSnackbar();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
   const { id, gunId, sweepStep, projectile, hammerSetting, regulatorPressureBar } = shotString;
 
   function deleteString(): void {
@@ -38,59 +34,40 @@ export function StringMenu({ shotString }: { shotString: ShotString }): ReactEle
   }
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.more')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={getShotStringTitle(localization, shotString)}
-          onClose={closeSheet}
-          actions={[
-            {
-              icon: 'plus',
-              label: t('stringResult.repeat'),
-              onPress: () =>
-                navigation.navigate('StringSetup', {
-                  gunId,
-                  prefill: { projectile, hammerSetting, regulatorPressureBar },
-                }),
-            },
-            sweepStep !== null && {
-              icon: 'chart-bell-curve-cumulative',
-              label: t('stringResult.openSweep'),
-              onPress: () =>
-                navigation.navigate('SweepResult', { sweepId: sweepStep.sweepId }, { pop: true }),
-            },
-            {
-              icon: 'rename-outline',
-              label: t('common.rename'),
-              onPress: () => setOpenSheet('rename'),
-            },
-            {
-              icon: 'pencil-outline',
-              label: t('stringResult.editDetails'),
-              onPress: () => navigation.navigate('StringEditor', { shotStringId: id }),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t(sweepStep ? 'stringResult.deleteStep' : 'common.delete'),
-              isDestructive: true,
-              onPress: deleteString,
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'rename' && (
-        <RenameSheet
-          label={shotString.label}
-          placeholder={getShotStringTitle(localization, { ...shotString, label: null })}
-          onSave={(label) => dispatch(updateShotString(id, { label }))}
-          onClose={closeSheet}
-        />
-      )}
-    </>
+    <RecordMenu
+      label={shotString.label}
+      defaultTitle={getShotStringTitle(localization, { ...shotString, label: null })}
+      onRename={(label) => dispatch(updateShotString(id, { label }))}
+      actionsBeforeRename={[
+        {
+          icon: 'plus',
+          label: t('stringResult.repeat'),
+          onPress: () =>
+            navigation.navigate('StringSetup', {
+              gunId,
+              prefill: { projectile, hammerSetting, regulatorPressureBar },
+            }),
+        },
+        sweepStep !== null && {
+          icon: 'chart-bell-curve-cumulative',
+          label: t('stringResult.openSweep'),
+          onPress: () =>
+            navigation.navigate('SweepResult', { sweepId: sweepStep.sweepId }, { pop: true }),
+        },
+      ]}
+      actionsAfterRename={[
+        {
+          icon: 'pencil-outline',
+          label: t('stringResult.editDetails'),
+          onPress: () => navigation.navigate('StringEditor', { shotStringId: id }),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t(sweepStep ? 'stringResult.deleteStep' : 'common.delete'),
+          isDestructive: true,
+          onPress: deleteString,
+        },
+      ]}
+    />
   );
 }

@@ -1,5 +1,6 @@
+import { RecordMenu } from '../../forms/record-menu';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import type { SweepAnalysis } from '../../../lib/analysis/sweep-analysis';
 import { createSweepCsv } from '../../../lib/export/sweep-csv';
 import { getSweepTitle } from '../../../lib/i18n/sweep-descriptions';
@@ -7,14 +8,11 @@ import type { Gun } from '../../../lib/model/gun';
 import { deleteSweep } from '../../../lib/store/deletion-thunks';
 import { useAppDispatch } from '../../../lib/store/hooks';
 import { updateSweep } from '../../../lib/store/sweep-thunks';
-import { RenameSheet } from '../../forms/rename-sheet';
 import { useLocalization } from '../../hooks/use-localization';
 import { useShareFile } from '../../hooks/use-share-file';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
 import { useLeaveSweep } from '../../sweeps/use-leave-sweep';
-import { ActionSheet } from '../../ui/action-sheet';
 import type { Action } from '../../ui/banner';
-import { IconButton } from '../../ui/icon-button';
 
 interface SweepMenuProps {
   analysis: SweepAnalysis;
@@ -30,8 +28,6 @@ export function SweepMenu({ analysis, gun, continueAction }: SweepMenuProps): Re
   const leaveSweep = useLeaveSweep();
   const shareFile = useShareFile();
   const showUndoSnackbar = useUndoSnackbar();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
   const { sweep } = analysis;
 
   function deleteWithUndo(): void {
@@ -40,50 +36,31 @@ export function SweepMenu({ analysis, gun, continueAction }: SweepMenuProps): Re
   }
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.more')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={getSweepTitle(localization, sweep)}
-          onClose={closeSheet}
-          actions={[
-            { icon: 'play-outline', ...continueAction },
-            {
-              icon: 'export-variant',
-              label: t('sweepResult.exportCsv'),
-              onPress: () => void shareFile(createSweepCsv(analysis, gun, formatters.units)),
-            },
-            {
-              icon: 'rename-outline',
-              label: t('common.rename'),
-              onPress: () => setOpenSheet('rename'),
-            },
-            {
-              icon: 'pencil-outline',
-              label: t('sweepSetup.editTitle'),
-              onPress: () => navigation.navigate('SweepEditor', { sweepId: sweep.id }),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t('common.delete'),
-              isDestructive: true,
-              onPress: deleteWithUndo,
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'rename' && (
-        <RenameSheet
-          label={sweep.label}
-          placeholder={t(`sweep.title.${sweep.parameter}`)}
-          onSave={(label) => dispatch(updateSweep(sweep.id, { label }))}
-          onClose={closeSheet}
-        />
-      )}
-    </>
+    <RecordMenu
+      label={sweep.label}
+      defaultTitle={getSweepTitle(localization, { ...sweep, label: null })}
+      onRename={(label) => dispatch(updateSweep(sweep.id, { label }))}
+      actionsBeforeRename={[
+        { icon: 'play-outline', ...continueAction },
+        {
+          icon: 'export-variant',
+          label: t('sweepResult.exportCsv'),
+          onPress: () => void shareFile(createSweepCsv(analysis, gun, formatters.units)),
+        },
+      ]}
+      actionsAfterRename={[
+        {
+          icon: 'pencil-outline',
+          label: t('sweepSetup.editTitle'),
+          onPress: () => navigation.navigate('SweepEditor', { sweepId: sweep.id }),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: deleteWithUndo,
+        },
+      ]}
+    />
   );
 }
