@@ -43,7 +43,10 @@ function createFixture(...peripherals: FakePeripheral[]) {
   };
 }
 
-async function connectTo(peripheral: FakePeripheral, ...otherPeripherals: FakePeripheral[]) {
+async function createConnectedFixture(
+  peripheral: FakePeripheral,
+  ...otherPeripherals: FakePeripheral[]
+) {
   const fixture = createFixture(peripheral, ...otherPeripherals);
   await fixture.controller.connect(peripheral);
   await jest.advanceTimersByTimeAsync(15_000);
@@ -116,7 +119,7 @@ describe('scanning', () => {
 describe('FX Pocket V2', () => {
   it('reports each shot of the selected device once', async () => {
     const [selected, neighbour] = [buildPocketV2('selected'), buildPocketV2('neighbour')];
-    const { manager, readings } = await connectTo(selected, neighbour);
+    const { manager, readings } = await createConnectedFixture(selected, neighbour);
 
     manager.broadcast(neighbour, buildPocketV2Broadcast(6, 700));
     manager.broadcast(selected, buildPocketV2Broadcast(6, 900));
@@ -128,7 +131,7 @@ describe('FX Pocket V2', () => {
   });
 
   it('stays connected when the device list stops scanning', async () => {
-    const { controller, getStatus } = await connectTo(buildPocketV2());
+    const { controller, getStatus } = await createConnectedFixture(buildPocketV2());
 
     await controller.startScanning();
     controller.stopScanning();
@@ -138,7 +141,7 @@ describe('FX Pocket V2', () => {
   });
 
   it('restarts a long scan without losing the connection', async () => {
-    const { controller, manager } = await connectTo(buildPocketV2());
+    const { controller, manager } = await createConnectedFixture(buildPocketV2());
     const snapshot = controller.getState();
 
     await jest.advanceTimersByTimeAsync(5 * 60_000);
@@ -149,7 +152,7 @@ describe('FX Pocket V2', () => {
 
   it('loses the connection after 3 s without an advertisement', async () => {
     const peripheral = buildPocketV2();
-    const { manager, getStatus } = await connectTo(peripheral);
+    const { manager, getStatus } = await createConnectedFixture(peripheral);
 
     manager.switchOff(peripheral);
     await jest.advanceTimersByTimeAsync(3000);
@@ -172,7 +175,7 @@ describe('FX Pocket V2', () => {
 describe('FX Pocket Pro', () => {
   it('reports two equal velocities as two shots', async () => {
     const peripheral = buildPocketPro();
-    const { manager, readings } = await connectTo(peripheral);
+    const { manager, readings } = await createConnectedFixture(peripheral);
 
     manager.notify(peripheral, POCKET_PRO_SHOT);
     manager.notify(peripheral, POCKET_PRO_SHOT);
@@ -182,7 +185,7 @@ describe('FX Pocket Pro', () => {
 
   it('reports each shot once across a power cycle', async () => {
     const peripheral = buildPocketPro();
-    const { manager, readings } = await connectTo(peripheral);
+    const { manager, readings } = await createConnectedFixture(peripheral);
     manager.notify(peripheral, POCKET_PRO_SHOT);
 
     manager.switchOff(peripheral);
@@ -196,7 +199,7 @@ describe('FX Pocket Pro', () => {
 
   it('closes the native connection when the user disconnects', async () => {
     const peripheral = buildPocketPro();
-    const { controller, manager } = await connectTo(peripheral);
+    const { controller, manager } = await createConnectedFixture(peripheral);
 
     controller.disconnect();
     await jest.advanceTimersByTimeAsync(10_000);
@@ -220,7 +223,7 @@ describe('FX Pocket Pro', () => {
 describe('FX True Ballistic', () => {
   it('reports the captured shots as the device displayed them', async () => {
     const peripheral = buildTrueBallistic();
-    const { manager, getVelocitiesMps } = await connectTo(peripheral);
+    const { manager, getVelocitiesMps } = await createConnectedFixture(peripheral);
 
     for (const { dopplerShiftHz } of TRUE_BALLISTIC_CAPTURES) {
       manager.notify(peripheral, buildTrueBallisticFrame(dopplerShiftHz));
@@ -232,20 +235,23 @@ describe('FX True Ballistic', () => {
   });
 
   it('reads the battery level', async () => {
-    const { controller } = await connectTo(buildTrueBallistic());
+    const { controller } = await createConnectedFixture(buildTrueBallistic());
 
     expect(controller.getState().connection).toMatchObject({ batteryPercent: 50 });
   });
 
   it('stays connected when the battery level cannot be read', async () => {
-    const { getStatus } = await connectTo({ ...buildTrueBallistic(), readableValues: {} });
+    const { getStatus } = await createConnectedFixture({
+      ...buildTrueBallistic(),
+      readableValues: {},
+    });
 
     expect(getStatus()).toBe('connected');
   });
 
   it('does not number a truncated or foreign packet', async () => {
     const peripheral = buildTrueBallistic();
-    const { manager, readings } = await connectTo(peripheral);
+    const { manager, readings } = await createConnectedFixture(peripheral);
 
     [parseHex('0B 00 C8'), POCKET_PRO_SHOT, buildTrueBallisticFrame(51200)].forEach((packet) =>
       manager.notify(peripheral, packet),
@@ -265,7 +271,7 @@ describe('Acetech AC6000 BT', () => {
       AC6000_CAPTURES,
     ],
   ])('reports the captured shots of a unit that %s', async (_name, peripheral, captures) => {
-    const { manager, getVelocitiesMps } = await connectTo(peripheral);
+    const { manager, getVelocitiesMps } = await createConnectedFixture(peripheral);
 
     captures.forEach(({ frame }) => manager.notify(peripheral, parseHex(frame)));
 
@@ -273,7 +279,7 @@ describe('Acetech AC6000 BT', () => {
   });
 
   it('writes only the captured key frame, to the command characteristic', async () => {
-    const { manager } = await connectTo(buildAc6000Mkiii());
+    const { manager } = await createConnectedFixture(buildAc6000Mkiii());
 
     expect(manager.writes.map(([uuid, bytes]) => [uuid, formatHex(bytes)])).toEqual([
       ['9c6aa1ee-b4b9-44a1-ba45-1558c9109b4c', 'AA 06 4B C4 94 53'],
@@ -281,7 +287,10 @@ describe('Acetech AC6000 BT', () => {
   });
 
   it('fails when the unit never answers the handshake', async () => {
-    const { getStatus } = await connectTo({ ...buildAc6000(), respondToWrite: undefined });
+    const { getStatus } = await createConnectedFixture({
+      ...buildAc6000(),
+      respondToWrite: undefined,
+    });
 
     expect(getStatus()).toBe('failed');
   });

@@ -5,7 +5,7 @@ import {
   calculateShotChartGeometry,
   type ShotChartGeometry,
 } from '../../lib/charts/shot-chart-geometry';
-import { describeShot, summarizeShotString } from '../../lib/i18n/shot-descriptions';
+import { describeShot, summariseShotString } from '../../lib/i18n/shot-descriptions';
 import type { Shot, ShotString } from '../../lib/model/shot-string';
 import { createTint } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
@@ -27,7 +27,7 @@ interface ShotChartProps {
 export function ShotChart(props: ShotChartProps): ReactElement {
   const localization = useLocalization();
   return (
-    <ChartFrame height={props.height} summary={summarizeShotString(localization, props.shotString)}>
+    <ChartFrame height={props.height} summary={summariseShotString(localization, props.shotString)}>
       {(size) => <ShotPlot {...props} size={size} />}
     </ChartFrame>
   );

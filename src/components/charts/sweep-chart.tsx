@@ -14,7 +14,7 @@ import { joinDetails } from '../../lib/i18n/descriptions';
 import {
   describeSetting,
   SETTING_QUANTITIES,
-  summarizeSweep,
+  summariseSweep,
 } from '../../lib/i18n/sweep-descriptions';
 import { createTint } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
@@ -46,7 +46,7 @@ export function SweepChart(props: SweepChartProps): ReactElement {
   const { t, formatters } = localization;
   return (
     <Column gap={4}>
-      <ChartFrame height={props.height} summary={summarizeSweep(localization, props.analysis)}>
+      <ChartFrame height={props.height} summary={summariseSweep(localization, props.analysis)}>
         {(size) => <SweepPlot {...props} size={size} />}
       </ChartFrame>
       <Caption align="center">

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** True until the system setting is known, so that nothing moves against the user's wish. */
+/** True until the system setting is known, so that no animation starts before it is read. */
 export function useReducedMotion(): boolean {
   const [isReduced, setIsReduced] = useState(true);
   useEffect(() => {

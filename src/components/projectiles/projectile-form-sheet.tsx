@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
   createProjectileFormSchema,
-  createProjectileFormValues,
+  getProjectileFormValues,
 } from '../../lib/forms/projectile-form';
 import type { UserProjectileFields } from '../../lib/store/user-projectile-thunks';
 import { useLocalization } from '../hooks/use-localization';
@@ -36,7 +36,7 @@ export function ProjectileFormSheet({
   const isSaved = useRef(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createProjectileFormSchema(localization, initialFields)),
-    defaultValues: createProjectileFormValues(localization, initialFields),
+    defaultValues: getProjectileFormValues(localization, initialFields),
   });
   const { isDirty } = formState;
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { createStepSchema, getStepInput } from '../../lib/forms/sweep-step-form';
+import { createStepFormSchema, getStepFormValues } from '../../lib/forms/sweep-step-form';
 import type { Sweep } from '../../lib/model/sweep';
 import { useAppDispatch, useAppSelector } from '../../lib/store/hooks';
 import { selectSweepSteps } from '../../lib/store/log-selectors';
@@ -27,8 +27,8 @@ export function StepEditorSheet({ sweep, step, onClose }: StepEditorSheetProps):
   const steps = useAppSelector((state) => selectSweepSteps(state, sweep.id));
   const options = { parameter: sweep.parameter, step, steps };
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(createStepSchema(localization, options)),
-    defaultValues: getStepInput(localization, options),
+    resolver: zodResolver(createStepFormSchema(localization, options)),
+    defaultValues: getStepFormValues(localization, options),
   });
   const saveStep = handleSubmit((values) => {
     if (dispatch(updateSweepStep(step.id, values)).status === 'updated') onClose();

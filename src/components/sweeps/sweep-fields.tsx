@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import type { SweepFormInput } from '../../lib/forms/sweep-form';
+import type { SweepFormValues } from '../../lib/forms/sweep-form';
 import { type SweepParameter, sweepSchema } from '../../lib/model/sweep';
 import { Field } from '../forms/field';
 import { FieldPair } from '../forms/field-pair';
@@ -17,7 +17,7 @@ interface SweepFieldsProps {
 /** The fields that apply to every step of a sweep. Requires a `FormProvider`. */
 export function SweepFields({ parameter, calibreMm }: SweepFieldsProps): ReactElement {
   const { t } = useLocalization();
-  const { control } = useFormContext<SweepFormInput>();
+  const { control } = useFormContext<SweepFormValues>();
   const projectile = useController({ control, name: 'projectile' });
   const settingOrder = useController({ control, name: 'settingOrder' });
   const fixedFieldProps = { control, hint: t('sweepSetup.fixedHint') };

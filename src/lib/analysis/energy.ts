@@ -6,7 +6,7 @@ export function calculateEnergyJoules(velocityMps: number, weightGr: number): nu
   return (weightGr * KILOGRAMS_PER_GRAIN * velocityMps ** 2) / 2;
 }
 
-/** The inverse of `calculateEnergyJoules`, which places an energy limit on a velocity axis. */
+/** The inverse of `calculateEnergyJoules`, which positions an energy limit on a velocity axis. */
 export function calculateVelocityMps(energyJoules: number, weightGr: number): number {
   return Math.sqrt((2 * energyJoules) / (weightGr * KILOGRAMS_PER_GRAIN));
 }

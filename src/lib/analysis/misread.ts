@@ -25,22 +25,23 @@ export function findLikelyMisreadIndexes(shots: readonly ShotSample[]): number[]
 
 /**
  * Whether the shots directly before and after agree with each other, but not both with this one.
- * Without the second test, two outliers nearby would shift the median and implicate a good shot.
+ * Without the second test, two outliers nearby would shift the median and flag a valid shot.
  */
 function isIsolated(velocityMps: number, previousMps?: number, nextMps?: number): boolean {
   if (previousMps === undefined || nextMps === undefined) return false;
-  const differ = (a: number, b: number): boolean => exceedsFraction(a, b, MAX_NEIGHBOUR_DIFFERENCE);
+  const areDifferent = (a: number, b: number): boolean =>
+    exceedsFraction(a, b, MAX_NEIGHBOUR_DIFFERENCE);
   return (
-    !differ(nextMps, previousMps) &&
-    (differ(velocityMps, previousMps) || differ(velocityMps, nextMps))
+    !areDifferent(nextMps, previousMps) &&
+    (areDifferent(velocityMps, previousMps) || areDifferent(velocityMps, nextMps))
   );
 }
 
 /** The median of two shots on each side, or of more on one side near an end of the string. */
 function getReferenceMps(velocitiesMps: readonly number[], offset: number): number {
   const windowLength = REFERENCE_SHOT_COUNT + 1;
-  const centredStart = offset - REFERENCE_SHOT_COUNT / 2;
-  const start = Math.max(0, Math.min(centredStart, velocitiesMps.length - windowLength));
+  const centeredStart = offset - REFERENCE_SHOT_COUNT / 2;
+  const start = Math.max(0, Math.min(centeredStart, velocitiesMps.length - windowLength));
   const nearestMps = velocitiesMps.slice(start, start + windowLength);
   nearestMps.splice(offset - start, 1);
   return median(nearestMps) as number;

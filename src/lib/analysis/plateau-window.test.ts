@@ -2,15 +2,15 @@ import fc from 'fast-check';
 import { findPlateauExhaustively } from '../../../test/exhaustive-plateau';
 import { findPlateauWindow } from './plateau-window';
 
-const tenthsBetween = (min: number, max: number) =>
+const createTenthsArbitrary = (min: number, max: number) =>
   fc.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
 
 const VELOCITY_ARBITRARIES = {
-  'scatter as wide as the band': tenthsBetween(275, 285),
+  'scatter as wide as the band': createTenthsArbitrary(275, 285),
   'repeated values on the limits of the band': fc.constantFrom(275.8, 276, 280, 283, 284.2),
-  'two clusters': fc.oneof(tenthsBetween(276, 277), tenthsBetween(283, 284)),
+  'two clusters': fc.oneof(createTenthsArbitrary(276, 277), createTenthsArbitrary(283, 284)),
   'zeros and outliers': fc.oneof(
-    { arbitrary: tenthsBetween(277, 283), weight: 12 },
+    { arbitrary: createTenthsArbitrary(277, 283), weight: 12 },
     { arbitrary: fc.constantFrom(0, 120, 450), weight: 1 },
   ),
 };
@@ -29,7 +29,7 @@ describe('findPlateauWindow', () => {
   );
 
   it('equals an exhaustive search for a random walk', () => {
-    const changes = fc.array(tenthsBetween(-3, 2), { maxLength: 50, size: 'max' });
+    const changes = fc.array(createTenthsArbitrary(-3, 2), { maxLength: 50, size: 'max' });
     fc.assert(
       fc.property(changes, (changesMps) => {
         let velocityMps = 280;

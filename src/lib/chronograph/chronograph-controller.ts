@@ -47,7 +47,7 @@ export function createChronographController({
   });
   const connectionManager = createConnectionManager({
     chronograph,
-    onChange: synchronizeScan,
+    onChange: synchroniseScan,
     onScanFailure: setScanFailure,
   });
   let permission: 'unknown' | 'granted' | 'denied' = 'unknown';
@@ -87,7 +87,7 @@ export function createChronographController({
     }
   }
 
-  function synchronizeScan(): void {
+  function synchroniseScan(): void {
     const canScan = isScanRequested && getAvailability() === 'available';
     // On Android a running scan makes a connection attempt less reliable.
     const isConnecting = connectionManager.getConnection().status === 'connecting';
@@ -99,14 +99,14 @@ export function createChronographController({
 
   function setScanFailure(failure: ScanFailure | null): void {
     scanFailure = failure;
-    synchronizeScan();
+    synchroniseScan();
   }
 
   /** Any change of permission or adapter state is a reason to retry a failed scan. */
   function handleAccessChange(): void {
     scanFailure = null;
     connectionManager.setAdapterAvailability(getAdapterAvailability());
-    synchronizeScan();
+    synchroniseScan();
   }
 
   async function applyPermission(permissionResult: Promise<boolean>): Promise<void> {
@@ -152,7 +152,7 @@ export function createChronographController({
     },
     stopScanning() {
       isScanRequested = false;
-      synchronizeScan();
+      synchroniseScan();
     },
     connect(device) {
       const permissionRequest = requestPermission();

@@ -4,7 +4,7 @@ import { UNIT_PRESETS } from '../model/settings';
 import { createFormatters } from '../units/formatters';
 import {
   createProjectileFormSchema,
-  createProjectileFormValues,
+  getProjectileFormValues,
   type ProjectileFormValues,
 } from './projectile-form';
 
@@ -16,7 +16,7 @@ const localization = {
 function parseEdits(edits: Partial<ProjectileFormValues>) {
   const projectile = buildProjectile({ weightGr: 18.13 });
   return createProjectileFormSchema(localization, projectile).safeParse({
-    ...createProjectileFormValues(localization, projectile),
+    ...getProjectileFormValues(localization, projectile),
     ...edits,
   });
 }

@@ -31,7 +31,7 @@ export const PROJECTILE_QUANTITY_FIELDS = {
   ballisticCoefficient: { quantity: 'ballisticCoefficient', range: BALLISTIC_COEFFICIENT_RANGE },
 } satisfies Record<string, QuantityFieldOptions>;
 
-export function createProjectileFormValues(
+export function getProjectileFormValues(
   { formatters }: Localization,
   initialFields: Partial<UserProjectileFields>,
 ): ProjectileFormValues {

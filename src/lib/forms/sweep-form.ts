@@ -7,15 +7,15 @@ import { createOptionalPressureSchema } from './pressure-schemas';
 import { createSetupFormSchema } from './shot-string-form';
 import { createSettingSchema } from './sweep-step-form';
 
-export type SweepFormValues = Pick<
+export type ParsedSweepForm = Pick<
   Sweep,
   'projectile' | 'settingOrder' | 'hammerSetting' | 'regulatorPressureBar' | 'shotsPerStep'
 >;
-export type SweepFormDefaults = Omit<SweepFormValues, 'projectile'> & {
+export type SweepFormDefaults = Omit<ParsedSweepForm, 'projectile'> & {
   projectile: Projectile | null;
 };
 
-export type SweepFormInput = {
+export type SweepFormValues = {
   projectile: Projectile | null;
   settingOrder: SettingOrder;
   hammerSetting: string;
@@ -23,11 +23,14 @@ export type SweepFormInput = {
   shotsPerStep: string;
 };
 
-type SweepSetupValues = SweepFormValues & { settingValue: number; startPressureBar: number | null };
-type SweepSetupInput = SweepFormInput & { settingValue: string; startPressureBar: string };
+type ParsedSweepSetupForm = ParsedSweepForm & {
+  settingValue: number;
+  startPressureBar: number | null;
+};
+type SweepSetupFormValues = SweepFormValues & { settingValue: string; startPressureBar: string };
 
 type FieldSchemas = {
-  [Name in keyof SweepFormValues]: z.ZodType<SweepFormValues[Name], SweepFormInput[Name]>;
+  [Name in keyof ParsedSweepForm]: z.ZodType<ParsedSweepForm[Name], SweepFormValues[Name]>;
 };
 
 /** The fields that do not apply to `parameter` are hidden, so their text is ignored. */
@@ -57,18 +60,18 @@ function createFieldSchemas(
   };
 }
 
-export function createSweepEditorSchema(
+export function createSweepEditorFormSchema(
   localization: Localization,
   sweep: Sweep,
-): z.ZodType<SweepFormValues, SweepFormInput> {
+): z.ZodType<ParsedSweepForm, SweepFormValues> {
   return z.object(createFieldSchemas(localization, sweep.parameter, sweep));
 }
 
-export function createSweepSetupSchema(
+export function createSweepSetupFormSchema(
   localization: Localization,
   parameter: SweepParameter,
   defaults: SweepFormDefaults,
-): z.ZodType<SweepSetupValues, SweepSetupInput> {
+): z.ZodType<ParsedSweepSetupForm, SweepSetupFormValues> {
   return z.object({
     ...createFieldSchemas(localization, parameter, defaults),
     settingValue: createSettingSchema(localization, parameter),
@@ -76,10 +79,10 @@ export function createSweepSetupSchema(
   });
 }
 
-export function getSweepInput(
+export function getSweepFormValues(
   { formatters }: Localization,
   defaults: SweepFormDefaults,
-): SweepFormInput {
+): SweepFormValues {
   return {
     projectile: defaults.projectile,
     settingOrder: defaults.settingOrder,

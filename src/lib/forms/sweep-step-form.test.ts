@@ -3,7 +3,11 @@ import { createI18n } from '../i18n/create-i18n';
 import { UNIT_PRESETS } from '../model/settings';
 import type { StepShotString } from '../store/sweep-steps';
 import { createFormatters } from '../units/formatters';
-import { createNextStepSchema, createSettingSchema, getNextStepInput } from './sweep-step-form';
+import {
+  createNextStepFormSchema,
+  createSettingSchema,
+  getNextStepFormValues,
+} from './sweep-step-form';
 
 const localization = { t: createI18n('en').t, formatters: createFormatters('en', UNIT_PRESETS.us) };
 const EMPTY_INPUT = { settingValue: '2000', label: '', startPressureBar: '', endPressureBar: '' };
@@ -24,15 +28,15 @@ test('resolves a rounded pressure to the step that is displayed with it', () => 
 });
 
 test('proposes the next setting in the pressure unit', () => {
-  expect(getNextStepInput(localization, buildOptions([120, 110])).settingValue).toBe('1450');
+  expect(getNextStepFormValues(localization, buildOptions([120, 110])).settingValue).toBe('1450');
 });
 
 test('proposes no setting outside the pressure range', () => {
-  expect(getNextStepInput(localization, buildOptions([60, 30])).settingValue).toBe('');
+  expect(getNextStepFormValues(localization, buildOptions([60, 30])).settingValue).toBe('');
 });
 
 test('rejects an end pressure above the start pressure of the current step', () => {
-  const schema = createNextStepSchema(localization, buildOptions([125]));
+  const schema = createNextStepFormSchema(localization, buildOptions([125]));
 
   const result = schema.safeParse({ ...EMPTY_INPUT, endPressureBar: '3000' });
 
@@ -40,7 +44,7 @@ test('rejects an end pressure above the start pressure of the current step', () 
 });
 
 test('starts the next step at the pressure of a refill', () => {
-  const schema = createNextStepSchema(localization, buildOptions([125]));
+  const schema = createNextStepFormSchema(localization, buildOptions([125]));
 
   const values = schema.parse({ ...EMPTY_INPUT, endPressureBar: '2500', startPressureBar: '3626' });
 

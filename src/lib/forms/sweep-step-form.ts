@@ -9,10 +9,10 @@ import { hasLaterStep, type StepShotString } from '../store/sweep-steps';
 import { createOptionalLabelSchema, createRequiredQuantitySchema } from './field-schemas';
 import { createFillPressuresCheck, createOptionalPressureSchema } from './pressure-schemas';
 
-export type StepFormValues = Pick<ShotString, 'label' | 'startPressureBar' | 'endPressureBar'> & {
+export type ParsedStepForm = Pick<ShotString, 'label' | 'startPressureBar' | 'endPressureBar'> & {
   settingValue: number;
 };
-export type StepFormInput = Record<keyof StepFormValues, string>;
+export type StepFormValues = Record<keyof ParsedStepForm, string>;
 
 export interface StepFormOptions {
   parameter: SweepParameter;
@@ -53,7 +53,7 @@ export function createSettingSchema(
 function createFieldsSchema(
   localization: Localization,
   { parameter, step, steps }: StepFormOptions,
-): z.ZodType<StepFormValues, StepFormInput> {
+): z.ZodType<ParsedStepForm, StepFormValues> {
   return z.object({
     settingValue: createSettingSchema(localization, parameter, [step, ...steps]),
     label: createOptionalLabelSchema(localization),
@@ -62,19 +62,19 @@ function createFieldsSchema(
   });
 }
 
-export function createStepSchema(
+export function createStepFormSchema(
   localization: Localization,
   options: StepFormOptions,
-): z.ZodType<StepFormValues, StepFormInput> {
+): z.ZodType<ParsedStepForm, StepFormValues> {
   return createFieldsSchema(localization, options).superRefine(
     createFillPressuresCheck(localization),
   );
 }
 
-export function getStepInput(
+export function getStepFormValues(
   { formatters }: Localization,
   { parameter, step }: StepFormOptions,
-): StepFormInput {
+): StepFormValues {
   return {
     settingValue: formatters.formatInput(
       SETTING_QUANTITIES[parameter],
@@ -91,10 +91,10 @@ export function getStepInput(
  * refill, the next step starts at the pressure where the current one ended, unless that is the
  * old end pressure of a reopened step.
  */
-export function createNextStepSchema(
+export function createNextStepFormSchema(
   localization: Localization,
   options: StepFormOptions,
-): z.ZodType<StepFormValues, StepFormInput> {
+): z.ZodType<ParsedStepForm, StepFormValues> {
   const checkPressures = createFillPressuresCheck(localization);
   const { step, steps } = options;
   const { startPressureBar } = step;
@@ -111,10 +111,10 @@ export function createNextStepSchema(
     }));
 }
 
-export function getNextStepInput(
+export function getNextStepFormValues(
   { formatters }: Localization,
   { parameter, step, steps }: StepFormOptions,
-): StepFormInput {
+): StepFormValues {
   const proposal = proposeNextSetting(
     [...steps]
       .sort((a, b) => a.createdAt - b.createdAt)

@@ -13,7 +13,7 @@ export function describeShot({ t, formatters }: Localization, shot: Shot): strin
 }
 
 /** The text alternative of a string's chart. */
-export function summarizeShotString(
+export function summariseShotString(
   { t, formatters }: Localization,
   shotString: ShotString,
 ): string {

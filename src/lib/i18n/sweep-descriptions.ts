@@ -114,7 +114,7 @@ export function describeBandSettings(
 }
 
 /** The text alternative of a sweep's chart. */
-export function summarizeSweep(localization: Localization, analysis: SweepAnalysis): string {
+export function summariseSweep(localization: Localization, analysis: SweepAnalysis): string {
   const { t } = localization;
   return joinDetails([
     t('sweepChart.summary'),

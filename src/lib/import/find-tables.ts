@@ -66,7 +66,7 @@ function findTableWithoutHeader(rows: Row[]): Table[] {
   return [];
 }
 
-/** A line such as `Gun,Speed` can pass for a header, but it has no shot numbers and few columns. */
+/** A line such as `Gun,Speed` can parse as a header, but it has no shot numbers and few columns. */
 function rankTable({ layout }: Table): number {
   return layout.shotNumberColumn === undefined ? layout.columnCount : Number.MAX_SAFE_INTEGER;
 }

@@ -11,7 +11,7 @@ import {
 } from './vocabulary';
 
 /** Longer text is a title or a note. */
-const MAX_LABEL_LENGTH = 80;
+const MAX_CELL_LABEL_LENGTH = 80;
 
 /** A header cell or a row label. */
 export interface Label {
@@ -20,7 +20,7 @@ export interface Label {
 }
 
 export function parseLabel(text: string): Label {
-  if (text === '' || text.length > MAX_LABEL_LENGTH) return { words: [], units: [] };
+  if (text === '' || text.length > MAX_CELL_LABEL_LENGTH) return { words: [], units: [] };
   const spacedText = text.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
   const { units, remainder } = extractUnits(normaliseText(spacedText));
   const words = remainder

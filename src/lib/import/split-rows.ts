@@ -16,7 +16,7 @@ export function splitRows(text: string, delimiter: string): Row[] {
   const csv = text.replace(/([,;\t|]) +"/g, '$1"');
   const config = { delimiter, newline: '\n' } as const;
   const { data, errors } = Papa.parse<Row>(csv, config);
-  // An unbalanced quote would swallow the rows after it, so it is confined to its own line.
+  // An unbalanced quote would merge the later rows into one cell, so it is confined to its own line.
   const rows =
     errors.length === 0
       ? data

@@ -24,7 +24,7 @@ const MAX_COLUMN_COUNT = 200;
 export interface TableLayout {
   columnCount: number;
   velocityColumn: number;
-  /** True when another column has an equal claim to hold the velocities. */
+  /** True when another column has the same rank as the velocity column. */
   isAmbiguous: boolean;
   units: StatedUnit[];
   unitColumn?: number;

@@ -47,7 +47,7 @@ export function activateAccount(userId: string): AppThunk {
   };
 }
 
-export function forgetAccount(): AppThunk {
+export function clearAccount(): AppThunk {
   return (dispatch) => {
     // The account changes first: while it is signed in, cleared records would start an upload.
     dispatch(accountDeleted());

@@ -1,7 +1,7 @@
 import { type CommunityFigure, createApiClient } from '../api/api-client';
 import type { AppLifecycle, CloudDependencies } from '../dependencies';
 import { restoreRequested, signedOut } from '../store/account-slice';
-import { clearRejections, forgetAccount } from '../store/backup-thunks';
+import { clearRejections, clearAccount } from '../store/backup-thunks';
 import { connectivityChanged, signInStatusChanged } from '../store/sync-slice';
 import type { AppStore } from '../store/types';
 import { watchFinishedRecordings } from './contribution';
@@ -57,7 +57,7 @@ export function createCloudService(
       const { status } = await session.callApi((api) => api.deleteAccount());
       if (status === 'unauthorized') store.dispatch(signInStatusChanged('requiredForDeletion'));
       if (status !== 'ok') return false;
-      store.dispatch(forgetAccount());
+      store.dispatch(clearAccount());
       void session.endSession();
       return true;
     },

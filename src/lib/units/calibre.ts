@@ -24,7 +24,7 @@ export function findNominalCalibre(calibreMm: number): NominalCalibre | undefine
 }
 
 export function isSameCalibre(firstMm: number, secondMm: number): boolean {
-  const toNominalMm = (calibreMm: number): number =>
+  const getNominalMm = (calibreMm: number): number =>
     findNominalCalibre(calibreMm)?.calibreMm ?? calibreMm;
-  return toNominalMm(firstMm) === toNominalMm(secondMm);
+  return getNominalMm(firstMm) === getNominalMm(secondMm);
 }

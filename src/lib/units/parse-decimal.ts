@@ -14,8 +14,8 @@ const LIMIT_TOLERANCE = 1e-9;
 
 /** Reads a typed number. Where "1,050" has two readings, the one inside `range` is used. */
 export function parseDecimal(text: string, range: Range): DecimalParseResult {
-  const normalizedText = text.trim().replace('−', '-');
-  const candidates = [parseUngrouped(normalizedText), parseGrouped(normalizedText)].filter(
+  const normalisedText = text.trim().replace('−', '-');
+  const candidates = [parseUngrouped(normalisedText), parseGrouped(normalisedText)].filter(
     (value) => value !== null,
   );
   const [firstValue, secondValue] = candidates.filter(

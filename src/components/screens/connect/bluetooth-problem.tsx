@@ -20,7 +20,7 @@ export function BluetoothProblem({ problem }: { problem: ScanFailure }): ReactEl
   const { chronographController, dependencies } = useServices();
   const { bluetoothAccess } = dependencies;
   const label = t('connect.openSettings');
-  const remedies: Record<ScanFailure, Action | null> = {
+  const recoveryActions: Record<ScanFailure, Action | null> = {
     permissionDenied: { label, onPress: () => void bluetoothAccess.openAppSettings() },
     poweredOff: { label, onPress: () => void bluetoothAccess.openBluetoothSettings() },
     locationServicesOff: { label, onPress: () => void bluetoothAccess.openLocationSettings() },
@@ -30,7 +30,7 @@ export function BluetoothProblem({ problem }: { problem: ScanFailure }): ReactEl
     },
     unsupported: null,
   };
-  const remedy = remedies[problem];
+  const recoveryAction = recoveryActions[problem];
   return (
     <EmptyState
       illustration={ICONS[problem]}
@@ -38,7 +38,7 @@ export function BluetoothProblem({ problem }: { problem: ScanFailure }): ReactEl
       title={t(`connect.problems.${problem}.title`)}
       message={t(`connect.problems.${problem}.message`)}
     >
-      {remedy && <Button {...remedy} />}
+      {recoveryAction && <Button {...recoveryAction} />}
     </EmptyState>
   );
 }

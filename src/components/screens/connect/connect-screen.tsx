@@ -43,7 +43,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
     };
   }, [chronographController]);
 
-  function typeShotsByHand(): void {
+  function openManualEntry(): void {
     if (recordingRoute) {
       navigation.popTo(recordingRoute, { isKeypadOpen: true });
     } else {
@@ -60,7 +60,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactElem
           variant="secondary"
           icon="dialpad"
           label={t('connect.typeByHand')}
-          onPress={typeShotsByHand}
+          onPress={openManualEntry}
         />
       }
     >

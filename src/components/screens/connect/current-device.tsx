@@ -12,7 +12,7 @@ import { Divider } from '../../ui/divider';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 
-/** The device that is connected, or that the app is trying to reach. */
+/** The device that is connected, or that the app is connecting to. */
 export function CurrentDevice(): ReactElement | null {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();

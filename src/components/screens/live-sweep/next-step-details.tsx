@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { Control } from 'react-hook-form';
-import type { StepFormInput, StepFormValues } from '../../../lib/forms/sweep-step-form';
+import type { StepFormValues, ParsedStepForm } from '../../../lib/forms/sweep-step-form';
 import type { StepShotString } from '../../../lib/store/sweep-steps';
 import { FieldPair } from '../../forms/field-pair';
 import { QuantityField, TextField } from '../../forms/text-field';
@@ -8,7 +8,7 @@ import { useLocalization } from '../../hooks/use-localization';
 import { Button, ButtonRow } from '../../ui/button';
 
 interface NextStepDetailsProps {
-  control: Control<StepFormInput, unknown, StepFormValues>;
+  control: Control<StepFormValues, unknown, ParsedStepForm>;
   steps: readonly StepShotString[];
 }
 

@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { createNextStepSchema, getNextStepInput } from '../../../lib/forms/sweep-step-form';
+import {
+  createNextStepFormSchema,
+  getNextStepFormValues,
+} from '../../../lib/forms/sweep-step-form';
 import { describeShot } from '../../../lib/i18n/shot-descriptions';
 import { describeSetting } from '../../../lib/i18n/sweep-descriptions';
 import { MAX_STEPS_PER_SWEEP } from '../../../lib/model/limits';
@@ -37,9 +40,9 @@ export function NextStepSheet({ sweep, step, onClose }: NextStepSheetProps): Rea
   const steps = useAppSelector((state) => selectSweepSteps(state, sweep.id));
   const [repetition, setRepetition] = useState<{ stepId: string; settingText: string }>();
   const options = { parameter: sweep.parameter, step, steps };
-  const defaultValues = getNextStepInput(localization, options);
+  const defaultValues = getNextStepFormValues(localization, options);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(createNextStepSchema(localization, options)),
+    resolver: zodResolver(createNextStepFormSchema(localization, options)),
     defaultValues,
   });
   const settingText = useWatch({ control, name: 'settingValue' });

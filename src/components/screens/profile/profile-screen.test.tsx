@@ -15,7 +15,7 @@ async function submitAccountDeletion(confirmation: string, status?: number) {
   return app;
 }
 
-function refuseUploads(status: number) {
+function forceUploadStatus(status: number) {
   return ({ method }: { method: string }) => (method === 'PUT' ? status : undefined);
 }
 
@@ -71,7 +71,7 @@ test('shows the count and the time of the backup', async () => {
 
 test('shows the pending count while offline', async () => {
   const { server, controls, signIn } = await openProfile();
-  server.switches.getForcedStatus = refuseUploads(503);
+  server.switches.getForcedStatus = forceUploadStatus(503);
   await signIn();
   act(() => controls.network.setAirplaneMode(true));
   expect(screen.getByText('2 strings pending')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ test('shows the pending count while offline', async () => {
 
 test('shows failed strings, and uploads them on Retry', async () => {
   const { server, signIn, press } = await openProfile();
-  server.switches.getForcedStatus = refuseUploads(400);
+  server.switches.getForcedStatus = forceUploadStatus(400);
   await signIn();
   expect(screen.getByText('2 strings failed to upload')).toBeOnTheScreen();
   server.switches.getForcedStatus = () => undefined;
@@ -102,7 +102,7 @@ test('shows the progress and the result of a restore', async () => {
 
 test('warns about pending strings before signing out', async () => {
   const { server, signIn, press } = await openProfile(1);
-  server.switches.getForcedStatus = refuseUploads(503);
+  server.switches.getForcedStatus = forceUploadStatus(503);
   await signIn();
   await press('Sign out');
   expect(screen.getByText(/1 string is not backed up yet/)).toBeOnTheScreen();
@@ -110,7 +110,7 @@ test('warns about pending strings before signing out', async () => {
 
 test('asks a different user to confirm after the session has expired', async () => {
   const { server, controls, signIn, press } = await openProfile();
-  server.switches.getForcedStatus = refuseUploads(401);
+  server.switches.getForcedStatus = forceUploadStatus(401);
   await signIn();
   expect(screen.getByText('Your session has expired')).toBeOnTheScreen();
   server.switches.getForcedStatus = () => undefined;

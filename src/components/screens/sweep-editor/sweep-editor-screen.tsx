@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { createSweepEditorSchema, getSweepInput } from '../../../lib/forms/sweep-form';
+import { createSweepEditorFormSchema, getSweepFormValues } from '../../../lib/forms/sweep-form';
 import { getSweepTitle } from '../../../lib/i18n/sweep-descriptions';
 import type { Gun } from '../../../lib/model/gun';
 import type { Sweep } from '../../../lib/model/sweep';
@@ -29,8 +29,8 @@ function SweepEditor({ sweep, gun }: { sweep: Sweep; gun: Gun }): ReactElement {
   const { t } = localization;
   const dispatch = useAppDispatch();
   const form = useForm({
-    resolver: zodResolver(createSweepEditorSchema(localization, sweep)),
-    defaultValues: getSweepInput(localization, sweep),
+    resolver: zodResolver(createSweepEditorFormSchema(localization, sweep)),
+    defaultValues: getSweepFormValues(localization, sweep),
   });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const { discardSheet, closeScreen } = useDiscardGuard(isDirty);

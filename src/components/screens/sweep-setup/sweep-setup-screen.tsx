@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { createSweepSetupSchema, getSweepInput } from '../../../lib/forms/sweep-form';
+import { createSweepSetupFormSchema, getSweepFormValues } from '../../../lib/forms/sweep-form';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import type { Gun } from '../../../lib/model/gun';
 import { type SweepParameter, sweepSchema } from '../../../lib/model/sweep';
@@ -46,9 +46,9 @@ function SweepSetupForm({
   const defaults = useAppSelector((state) => selectSweepDefaults(state, gun.id));
   const [parameter, setParameter] = useState<SweepParameter>('hammer');
   const form = useForm({
-    resolver: zodResolver(createSweepSetupSchema(localization, parameter, defaults)),
+    resolver: zodResolver(createSweepSetupFormSchema(localization, parameter, defaults)),
     defaultValues: {
-      ...getSweepInput(localization, defaults),
+      ...getSweepFormValues(localization, defaults),
       settingValue: '',
       startPressureBar: '',
     },
