@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildGun } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { pressButton, typeShots } from './support/actions';
+import { fillField, pressButton, typeShots } from './support/actions';
 import { chooseProjectile, openProjectilePicker } from './support/projectile-picker';
 import { expect, test } from './support/test';
 
@@ -43,7 +43,7 @@ test('an own projectile survives a restart and is offered in a set-up', async ({
   await openApp({ log: { guns: [buildGun()] } });
   await searchCatalogue(page, 'Swaged');
   await pressButton(page, 'Add my own');
-  await page.getByRole('textbox', { name: 'Weight (g)' }).fill('2');
+  await fillField(page, 'Weight (g)', '2');
   await page.getByRole('radio', { name: '.22', exact: true }).click();
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Swaged' })).toBeVisible();
@@ -65,8 +65,8 @@ test('a projectile added during set-up gives the energy of the string', async ({
 
   await openProjectilePicker(page, t);
   await pressButton(page, 'Add my own');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Swaged');
-  await page.getByRole('textbox', { name: 'Weight (g)' }).fill('2');
+  await fillField(page, 'Name', 'Swaged');
+  await fillField(page, 'Weight (g)', '2');
   await pressButton(page, 'Save');
   await pressButton(page, 'Start string');
   await pressButton(page, 'Type a shot');

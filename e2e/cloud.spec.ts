@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { buildGun, buildShotString } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { pressButton } from './support/actions';
+import { fillField, pressButton } from './support/actions';
 import { finishRecording, forceStatus, openProjectile, openTab, signIn } from './support/cloud';
 import { createRemoteControls } from './support/remote-controls';
 import { expect, test } from './support/test';
 
-function buildRecordingLog() {
+function buildUnfinishedLog() {
   return { guns: [buildGun()], shotStrings: [buildShotString({ status: 'recording' })] };
 }
 
@@ -40,7 +40,7 @@ test('acceptance check 11: a string finished offline is pending, then synced', a
   t,
   apiUrl,
 }) => {
-  await openApp({ log: buildRecordingLog(), apiBaseUrl: apiUrl });
+  await openApp({ log: buildUnfinishedLog(), apiBaseUrl: apiUrl });
   await signIn(page, t);
   await controls.network.setAirplaneMode(true);
   await finishRecording(page, t);
@@ -62,7 +62,7 @@ test('acceptance check 12: deleting the account signs out and keeps the strings'
   const accountId = await signIn(page, t);
   await waitUntilBackedUp(page);
   await pressButton(page, 'Delete account');
-  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await fillField(page, 'Type DELETE to confirm', 'DELETE');
   await expectNoAccessibilityViolations(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByRole('button', { name: 'Sign in with Google' })).toBeVisible();
@@ -110,7 +110,7 @@ test('an empty installation restores an equal log after an interrupted backup', 
 });
 
 test('a shared string appears in the community figure', async ({ page, openApp, t, apiUrl }) => {
-  await openApp({ log: buildRecordingLog(), apiBaseUrl: apiUrl });
+  await openApp({ log: buildUnfinishedLog(), apiBaseUrl: apiUrl });
   await signIn(page, t, { isSharing: true });
   await finishRecording(page, t);
   await expect(getVisibleText(page, 'Backed up')).toBeVisible();

@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
 import { SCRIPTS, SWEEP_STEPS_MPS } from '../dev/chronograph/scripts';
-import { connectChronograph, pressButton } from './support/actions';
+import { connectChronograph, fillField, pressButton } from './support/actions';
 import { chooseProjectile } from './support/projectile-picker';
 import { getShotRow, getStatistic } from './support/recording';
 import { startNextStep } from './support/sweeps';
@@ -8,10 +7,6 @@ import { expect, test } from './support/test';
 
 const MISREAD_VELOCITY_MPS = 141.3;
 const SHOT_INTERVAL_MS = 20;
-
-function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name }).fill(text);
-}
 
 test('takes a tuner from an empty install to an exported tune', async ({
   page,

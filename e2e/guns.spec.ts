@@ -7,7 +7,7 @@ import {
   TEST_GUN_ID,
 } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { pressButton, typeShots } from './support/actions';
+import { fillField, pressButton, typeShots } from './support/actions';
 import { expect, test } from './support/test';
 
 test('adds a gun from the catalogue and keeps it after a reload', async ({ page, openApp }) => {
@@ -22,7 +22,7 @@ test('adds a gun from the catalogue and keeps it after a reload', async ({ page,
   await expect(page.getByText('(.25)')).toBeVisible();
   await expect(page.getByText('(.30)')).toBeHidden();
   await page.getByText('(.22)').click();
-  await page.getByRole('textbox', { name: 'Fill pressure' }).fill('250');
+  await fillField(page, 'Fill pressure', '250');
   await pressButton(page, 'Save');
 
   await expect(page.getByText('5.5 mm (.22) · Fill 250 bar')).toBeVisible();
@@ -36,10 +36,10 @@ test('adds a gun from the catalogue and keeps it after a reload', async ({ page,
 test('adds a gun with a free name and another calibre', async ({ page, openApp }) => {
   await openApp();
   await pressButton(page, 'Add your first airgun');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Workshop special');
+  await fillField(page, 'Name', 'Workshop special');
   await page.getByText('Choose a calibre').click();
   await page.getByText('Another calibre').click();
-  await page.getByRole('textbox', { name: 'Exact calibre' }).fill('6,5');
+  await fillField(page, 'Exact calibre', '6,5');
   await page.getByRole('button', { name: 'Save' }).dblclick();
 
   await expect(page.getByRole('heading', { name: 'Workshop special' })).toBeVisible();
@@ -58,7 +58,7 @@ test('keeps the stored values of a gun that is saved in psi', async ({
   await pressButton(page, 'Edit airgun');
   await expect(page.getByRole('textbox', { name: 'Regulator pressure' })).toHaveValue('1813');
   await expectNoAccessibilityViolations(page);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Field rifle');
+  await fillField(page, 'Name', 'Field rifle');
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Field rifle' })).toBeVisible();
@@ -89,7 +89,7 @@ test('sets up the first string of a gun', async ({ page, openApp, controls, t })
   await pressButton(page, /^Projectile/);
   await page.getByRole('searchbox').fill('jumbo heavy 18.13');
   await page.getByRole('button', { name: 'Exact Jumbo Heavy' }).first().click();
-  await page.getByRole('textbox', { name: 'Hammer setting' }).fill('3.5');
+  await fillField(page, 'Hammer setting', '3.5');
   await pressButton(page, 'Start string');
   await pressButton(page, 'Type a shot');
   await typeShots(page, t, [280]);
@@ -126,8 +126,8 @@ test('corrects the details of a saved string', async ({ page, openApp }) => {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Edit details');
   await expectNoAccessibilityViolations(page);
-  await page.getByRole('textbox', { name: 'Hammer setting' }).fill('4');
-  await page.getByRole('textbox', { name: 'End pressure' }).fill('150');
+  await fillField(page, 'Hammer setting', '4');
+  await fillField(page, 'End pressure', '150');
   await pressButton(page, 'Save');
 
   await expect(page.getByText('Hammer 4 · Start 200 bar · End 150 bar')).toBeVisible();

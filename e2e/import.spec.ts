@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildGun, buildShotString } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { pressButton } from './support/actions';
+import { fillField, pressButton } from './support/actions';
 import { createRemoteControls } from './support/remote-controls';
 import { expect, test } from './support/test';
 
@@ -41,7 +41,7 @@ test('previews a file without saving it', async ({ page }) => {
 
 test('saves a file with its label and opens the result', async ({ page }) => {
   await chooseFile(page, 'Shot;Speed (m/s)\n1;280,5\n2;0\n3;281,5');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Range day');
+  await fillField(page, 'Name', 'Range day');
 
   await pressButton(page, 'Save string');
 

@@ -2,16 +2,11 @@ import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import { LocalizationContext } from '../src/components/hooks/use-localization';
-import { createI18n } from '../src/lib/i18n/create-i18n';
-import { UNIT_PRESETS } from '../src/lib/model/settings';
 import { createAppTheme } from '../src/lib/theme/app-theme';
-import { createFormatters } from '../src/lib/units/formatters';
+import { createTestLocalization } from './create-test-localization';
 
 const theme = createAppTheme(false);
-const localization = {
-  t: createI18n('en').t,
-  formatters: createFormatters('en', UNIT_PRESETS.metric),
-};
+const localization = createTestLocalization();
 
 function Providers({ children }: { children: ReactNode }) {
   return (

@@ -1,4 +1,3 @@
-import { getStepFields } from '../../src/lib/store/sweep-steps';
 import uuid from 'react-native-uuid';
 import { alea } from 'seedrandom';
 import type { Gun } from '../../src/lib/model/gun';
@@ -8,6 +7,7 @@ import type { Projectile } from '../../src/lib/model/projectile';
 import type { LogRecord } from '../../src/lib/model/record';
 import type { Shot, ShotString } from '../../src/lib/model/shot-string';
 import type { Sweep } from '../../src/lib/model/sweep';
+import { getStepFields } from '../../src/lib/store/sweep-steps';
 
 const FIRST_RECORD_TIME_MS = Date.UTC(2026, 10, 2, 10);
 const RECORD_INTERVAL_MS = 80 * 60 * 1000;

@@ -5,6 +5,10 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name }).fill(text);
+}
+
 /** Enters each velocity on the open keypad. */
 export async function typeShots(page: Page, t: TFunction, velocities: number[]): Promise<void> {
   for (const velocity of velocities) {

@@ -1,7 +1,7 @@
-import { DiscardSheet } from './discard-sheet';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { DiscardSheet } from './discard-sheet';
 
 /** The header's back button and Android's send GO_BACK; the iOS swipe sends POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];

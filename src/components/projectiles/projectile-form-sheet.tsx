@@ -1,4 +1,3 @@
-import { DiscardSheet } from '../forms/discard-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import {
   getProjectileFormValues,
 } from '../../lib/forms/projectile-form';
 import type { UserProjectileFields } from '../../lib/store/user-projectile-thunks';
+import { DiscardSheet } from '../forms/discard-sheet';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';

@@ -1,4 +1,3 @@
-import { exceedsEnergyLimit } from '../../lib/analysis/energy-limit';
 import {
   createContext,
   memo,
@@ -11,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { calculateEnergyJoules } from '../../lib/analysis/energy';
+import { exceedsEnergyLimit } from '../../lib/analysis/energy-limit';
 import { getShotRole } from '../../lib/analysis/shot-role';
 import { analyseShotString } from '../../lib/analysis/shot-string-analysis';
 import type { Shot, ShotString } from '../../lib/model/shot-string';

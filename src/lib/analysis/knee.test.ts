@@ -1,6 +1,6 @@
-import type { SettingOrder } from '../model/sweep';
 import fc from 'fast-check';
 import { SWEEP_VECTORS } from '../../../test/analysis-vectors';
+import type { SettingOrder } from '../model/sweep';
 import { convertToUnit } from '../units/conversion';
 import { buildCurve, findKnee, type StepSample } from './knee';
 

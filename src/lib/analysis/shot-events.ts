@@ -1,7 +1,7 @@
-import { isStepComplete } from './step-completion';
 import type { ShotString } from '../model/shot-string';
 import { findEnergyLimitExceedance } from './energy-limit';
 import { analyseShotString } from './shot-string-analysis';
+import { isStepComplete } from './step-completion';
 
 export type ShotEvent = 'excluded' | 'overLimit' | 'dropOff' | 'stepComplete';
 

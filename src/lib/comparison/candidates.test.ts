@@ -1,14 +1,9 @@
 import { buildGun, buildShotString, buildSweep, buildSweepSteps } from '../../../test/builders';
-import { createI18n } from '../i18n/create-i18n';
-import { UNIT_PRESETS } from '../model/settings';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import type { ShotString } from '../model/shot-string';
-import { createFormatters } from '../units/formatters';
 import { filterCandidates, listCandidates } from './candidates';
 
-const localization = {
-  t: createI18n('en').t,
-  formatters: createFormatters('en', UNIT_PRESETS.metric),
-};
+const localization = createTestLocalization();
 const secondGun = buildGun({ id: 'second-gun', name: 'Anschütz 9015' });
 
 function findShotStrings(

@@ -1,16 +1,11 @@
-import { createI18n } from '../i18n/create-i18n';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import { PROJECTILE_WEIGHT_RANGE_GR } from '../model/limits';
-import { UNIT_PRESETS, type Units } from '../model/settings';
-import { createFormatters } from '../units/formatters';
+import { UNIT_PRESETS } from '../model/settings';
 import { createOptionalLabelSchema, createRequiredQuantitySchema } from './field-schemas';
 import { createOptionalPressureSchema } from './pressure-schemas';
 
-function createLocalization(units: Units) {
-  return { t: createI18n('en').t, formatters: createFormatters('en', units) };
-}
-
-const metric = createLocalization(UNIT_PRESETS.metric);
-const us = createLocalization(UNIT_PRESETS.us);
+const metric = createTestLocalization(UNIT_PRESETS.metric);
+const us = createTestLocalization(UNIT_PRESETS.us);
 const weightSchema = createRequiredQuantitySchema(metric, {
   quantity: 'mass',
   range: PROJECTILE_WEIGHT_RANGE_GR,

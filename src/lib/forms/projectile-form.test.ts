@@ -1,17 +1,12 @@
 import { buildProjectile } from '../../../test/builders';
-import { createI18n } from '../i18n/create-i18n';
-import { UNIT_PRESETS } from '../model/settings';
-import { createFormatters } from '../units/formatters';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import {
   createProjectileFormSchema,
   getProjectileFormValues,
   type ProjectileFormValues,
 } from './projectile-form';
 
-const localization = {
-  t: createI18n('en').t,
-  formatters: createFormatters('en', UNIT_PRESETS.metric),
-};
+const localization = createTestLocalization();
 
 function parseEdits(edits: Partial<ProjectileFormValues>) {
   const projectile = buildProjectile({ weightGr: 18.13 });

@@ -1,7 +1,6 @@
 import { buildGun, buildProjectile, buildShotString } from '../../../test/builders';
-import { createI18n } from '../i18n/create-i18n';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import { UNIT_PRESETS } from '../model/settings';
-import { createFormatters } from '../units/formatters';
 import { createSetupDraft, createSetupFormSchema, getSetupFormValues } from './shot-string-form';
 
 const gun = buildGun({ regulatorPressureBar: 125, fillPressureBar: 250 });
@@ -38,7 +37,8 @@ describe('createSetupDraft', () => {
 });
 
 describe('the set-up form in German', () => {
-  const formatters = createFormatters('de', UNIT_PRESETS.us);
+  const localization = createTestLocalization(UNIT_PRESETS.us, 'de');
+  const { formatters } = localization;
   const draft = buildShotString({ hammerSetting: '3.25' });
   const values = getSetupFormValues(formatters, draft);
 
@@ -47,7 +47,7 @@ describe('the set-up form in German', () => {
   });
 
   it('keeps the stored text of an unedited hammer setting', () => {
-    const schema = createSetupFormSchema({ t: createI18n('de').t, formatters }, draft);
+    const schema = createSetupFormSchema(localization, draft);
     expect(schema.parse(values).hammerSetting).toBe('3.25');
   });
 });

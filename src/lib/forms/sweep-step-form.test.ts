@@ -1,15 +1,14 @@
 import { buildShotString } from '../../../test/builders';
-import { createI18n } from '../i18n/create-i18n';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import { UNIT_PRESETS } from '../model/settings';
 import type { StepShotString } from '../store/sweep-steps';
-import { createFormatters } from '../units/formatters';
 import {
   createNextStepFormSchema,
   createSettingSchema,
   getNextStepFormValues,
 } from './sweep-step-form';
 
-const localization = { t: createI18n('en').t, formatters: createFormatters('en', UNIT_PRESETS.us) };
+const localization = createTestLocalization(UNIT_PRESETS.us);
 const EMPTY_INPUT = { settingValue: '2000', label: '', startPressureBar: '', endPressureBar: '' };
 
 /** A regulator sweep whose steps were fired in the order of `pressuresBar`. */

@@ -1,13 +1,8 @@
 import { buildShotString } from '../../../test/builders';
-import { UNIT_PRESETS } from '../model/settings';
-import { createFormatters } from '../units/formatters';
-import { createI18n } from './create-i18n';
+import { createTestLocalization } from '../../../test/create-test-localization';
 import { getShotStringDate, joinDetails } from './descriptions';
 
-const localization = {
-  t: createI18n('en').t,
-  formatters: createFormatters('en', UNIT_PRESETS.metric),
-};
+const localization = createTestLocalization();
 
 describe('joinDetails', () => {
   test('allows a line break between short parts only before the separator', () => {

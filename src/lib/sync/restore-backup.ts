@@ -1,9 +1,9 @@
-import { indexById } from '../store/records';
 import { shallowEqual } from 'react-redux';
 import type { Log } from '../model/log';
 import { restoreFailed, restoreFinished } from '../store/account-slice';
 import { updateBackupRecords } from '../store/backup-thunks';
 import { mergeLog } from '../store/merge-log';
+import { indexById } from '../store/records';
 import { backupPageMerged } from '../store/sync-slice';
 import type { AppThunk } from '../store/types';
 import type { SessionManager } from './session-manager';

@@ -1,9 +1,9 @@
-import { NO_BREAK_SPACE } from '../../../lib/units/formatters';
 import type { ReactElement } from 'react';
 import type { DiscoveredDevice } from '../../../lib/chronograph/chronograph';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import { useAppSelector } from '../../../lib/store/hooks';
 import { selectPairedDevices } from '../../../lib/store/paired-devices-slice';
+import { NO_BREAK_SPACE } from '../../../lib/units/formatters';
 import { useLocalization } from '../../hooks/use-localization';
 import { Card } from '../../ui/card';
 import { Icon, type IconName } from '../../ui/icon';

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { createImportFormSchema, createPasteFormSchema } from '../../../lib/forms/import-form';
 import { createSetupDraft, getSetupFormValues } from '../../../lib/forms/shot-string-form';
 import { joinDetails } from '../../../lib/i18n/descriptions';
+import type { ImportSource } from '../../../lib/import/import-source';
 import type { Gun } from '../../../lib/model/gun';
 import { selectLastSetup } from '../../../lib/store/gun-selectors';
 import { useAppSelector } from '../../../lib/store/hooks';
@@ -13,7 +14,6 @@ import { useLocalization } from '../../hooks/use-localization';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/header';
 import { MissingRecordScreen } from '../../ui/missing-record-screen';
-import type { ImportSource } from '../../../lib/import/import-source';
 import { ReviewStep } from './review-step';
 import { SourceStep } from './source-step';
 

@@ -3,6 +3,12 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import type { ImportDetails, ImportFormValues } from '../../../lib/forms/import-form';
+import {
+  advanceImportSource,
+  getSelectedShotString,
+  getVelocityUnit,
+  type ImportSource,
+} from '../../../lib/import/import-source';
 import { createPreviewShotString } from '../../../lib/import/preview-shot-string';
 import type { Gun } from '../../../lib/model/gun';
 import { useAppDispatch } from '../../../lib/store/hooks';
@@ -19,12 +25,6 @@ import { useShowSnackbar } from '../../ui/snackbar-provider';
 import { Column } from '../../ui/stack';
 import { Caption } from '../../ui/text';
 import { ImportPreview } from './import-preview';
-import {
-  advanceImportSource,
-  getSelectedShotString,
-  getVelocityUnit,
-  type ImportSource,
-} from '../../../lib/import/import-source';
 import { SourceFields } from './source-fields';
 
 interface ReviewStepProps {

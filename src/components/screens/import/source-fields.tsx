@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { joinDetails } from '../../../lib/i18n/descriptions';
+import { getSelectedShotString, type ImportSource } from '../../../lib/import/import-source';
 import { UNIT_SYMBOLS } from '../../../lib/units/conversion';
 import { DropdownField } from '../../forms/dropdown-field';
 import { Field } from '../../forms/field';
@@ -9,7 +10,6 @@ import { Icon } from '../../ui/icon';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { getSelectedShotString, type ImportSource } from '../../../lib/import/import-source';
 
 const VELOCITY_UNITS = ['mps', 'fps'] as const;
 const SAMPLE_SHOT_COUNT = 3;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { PasteFormValues } from '../../../lib/forms/import-form';
+import { createImportSource, type ImportSource } from '../../../lib/import/import-source';
 import type { ParsedShotString } from '../../../lib/import/parsed-shot-string';
 import { TextField } from '../../forms/text-field';
 import { useLocalization } from '../../hooks/use-localization';
 import { Button } from '../../ui/button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { FileCard } from './file-card';
-import { createImportSource, type ImportSource } from '../../../lib/import/import-source';
 
 interface SourceStepProps {
   header: ReactElement;

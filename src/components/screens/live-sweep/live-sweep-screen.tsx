@@ -1,6 +1,6 @@
-import { isStepComplete } from '../../../lib/analysis/step-completion';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
+import { isStepComplete } from '../../../lib/analysis/step-completion';
 import { describeTune, joinDetails } from '../../../lib/i18n/descriptions';
 import { useAppDispatch, useAppSelector } from '../../../lib/store/hooks';
 import { selectGun, selectRecordingShotString } from '../../../lib/store/log-selectors';

@@ -1,7 +1,7 @@
-import { isStepComplete } from '../../../lib/analysis/step-completion';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getShotStringStatistics } from '../../../lib/analysis/shot-string-analysis';
+import { isStepComplete } from '../../../lib/analysis/step-completion';
 import { getStepNumber, type SweepAnalysis } from '../../../lib/analysis/sweep-analysis';
 import { joinDetails } from '../../../lib/i18n/descriptions';
 import { describeSetting } from '../../../lib/i18n/sweep-descriptions';

@@ -1,6 +1,6 @@
-import { BYTES_PER_MEGABYTE } from '../../../lib/model/limits';
 import type { ReactElement } from 'react';
 import { MAX_LOG_FILE_BYTES } from '../../../lib/log-file/log-file-format';
+import { BYTES_PER_MEGABYTE } from '../../../lib/model/limits';
 import type { MergeResult } from '../../../lib/store/merge-log';
 import { useLocalization } from '../../hooks/use-localization';
 import { Banner } from '../../ui/banner';

@@ -1,4 +1,3 @@
-import { RecordMenu } from '../../forms/record-menu';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement } from 'react';
 import { getShotStringTitle } from '../../../lib/i18n/descriptions';
@@ -6,6 +5,7 @@ import type { ShotString } from '../../../lib/model/shot-string';
 import { deleteShotString } from '../../../lib/store/deletion-thunks';
 import { useAppDispatch } from '../../../lib/store/hooks';
 import { updateShotString } from '../../../lib/store/shot-string-thunks';
+import { RecordMenu } from '../../forms/record-menu';
 import { useLocalization } from '../../hooks/use-localization';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
 import { useLeaveSweep } from '../../sweeps/use-leave-sweep';

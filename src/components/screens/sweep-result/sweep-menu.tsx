@@ -1,4 +1,3 @@
-import { RecordMenu } from '../../forms/record-menu';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement } from 'react';
 import type { SweepAnalysis } from '../../../lib/analysis/sweep-analysis';
@@ -8,6 +7,7 @@ import type { Gun } from '../../../lib/model/gun';
 import { deleteSweep } from '../../../lib/store/deletion-thunks';
 import { useAppDispatch } from '../../../lib/store/hooks';
 import { updateSweep } from '../../../lib/store/sweep-thunks';
+import { RecordMenu } from '../../forms/record-menu';
 import { useLocalization } from '../../hooks/use-localization';
 import { useShareFile } from '../../hooks/use-share-file';
 import { useUndoSnackbar } from '../../hooks/use-undo-snackbar';
