@@ -122,7 +122,7 @@ test('a replayed fill shows its plateau live and after a reload', async ({
   await pressButton(page, 'Resume');
   await connectChronograph(page, t);
   const chart = page.getByRole('img', {
-    name: /36\sshots .*Plateau:\sshots\s1–30 ·\sDrop-off\s·\sshot\s31/,
+    name: /36\sshots .*Plateau:\sshots\s1–30\s·\sDrop-off\s·\sshot\s31/,
   });
 
   await controls.chronograph.replayScript(SCRIPTS.regulatedFill, 20);

@@ -94,7 +94,7 @@ test('a hammer sweep with a knee', async ({ page, openApp, captureScreen, t }) =
   await captureScreen('live-sweep');
   await pressButton(page, t('liveSweep.nextStep'));
   await captureScreen('live-sweep-next-step');
-  await page.getByLabel(t('setup.hammer')).fill('3');
+  await page.getByRole('textbox', { name: t('setup.hammer') }).fill('3');
   await pressButton(page, t('nextStep.start'));
   await captureScreen('live-sweep-repeated-setting');
 });

@@ -5,10 +5,10 @@ import { getShotStringDate, joinDetails } from './descriptions';
 const localization = createTestLocalization();
 
 describe('joinDetails', () => {
-  test('allows a line break between short parts only before the separator', () => {
+  test('allows a line break between short parts only after the separator', () => {
     expect(joinDetails(['Hammer 3.75', null, '36 shots']).split(' ')).toEqual([
-      'Hammer\u00A03.75',
-      '·\u00A036\u00A0shots',
+      'Hammer\u00A03.75\u00A0·',
+      '36\u00A0shots',
     ]);
   });
 

@@ -16,10 +16,10 @@ export function preventLineBreaks(part: string): string {
 
 /**
  * Joins the present parts of a subtitle: "5.5 mm · 125 bar". A line breaks neither inside a short
- * part nor after a separator.
+ * part nor before a separator.
  */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
-  return parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(` ·${NO_BREAK_SPACE}`);
+  return parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(`${NO_BREAK_SPACE}· `);
 }
 
 /** "JSB Exact Jumbo Heavy 18.13 gr". */
