@@ -5,11 +5,11 @@ import { logSchema } from '../src/lib/model/log';
 import { createLargeSampleLog, createSampleLog } from './sample-log';
 
 describe.each([createSampleLog, createLargeSampleLog])('%p', (createLog) => {
-  it('satisfies the log schema', () => {
+  test('satisfies the log schema', () => {
     expect(logSchema.safeParse(createLog()).error).toBeUndefined();
   });
 
-  it('repeats its ids, so that loading it twice adds no record', () => {
+  test('repeats its ids, so that loading it twice adds no record', () => {
     expect(createLog().guns).toEqual(createLog().guns);
   });
 });
@@ -17,15 +17,15 @@ describe.each([createSampleLog, createLargeSampleLog])('%p', (createLog) => {
 describe('the large sample log', () => {
   const { guns, shotStrings } = createLargeSampleLog();
 
-  it('has 50 guns and 1,000 strings', () => {
+  test('has 50 guns and 1,000 strings', () => {
     expect([guns.length, shotStrings.length]).toEqual([50, 1000]);
   });
 
-  it('has a name of the maximum length', () => {
+  test('has a name of the maximum length', () => {
     expect(guns[0]?.name).toHaveLength(MAX_LABEL_LENGTH);
   });
 
-  it('has a 300-shot string', () => {
+  test('has a 300-shot string', () => {
     expect(shotStrings.map(({ shots }) => shots.length)).toContain(300);
   });
 });
@@ -33,7 +33,7 @@ describe('the large sample log', () => {
 describe('the sample log', () => {
   const { shotStrings, sweeps } = createSampleLog();
 
-  it.each([
+  test.each([
     ['hammer', 'found'],
     ['regulator', 'stillRising'],
   ])('has a %s sweep with the result %s', (parameter, status) => {
@@ -48,7 +48,7 @@ describe('the sample log', () => {
     expect(findKnee(buildCurve(steps, sweep.settingOrder)).status).toBe(status);
   });
 
-  it('has a full fill with one exclusion and a drop-off', () => {
+  test('has a full fill with one exclusion and a drop-off', () => {
     const { shots } = shotStrings.find(({ label }) => label === 'Full fill, 125 bar')!;
 
     expect(findPlateau(shots)).toMatchObject({ usableShotCount: 31, dropOffIndex: 33 });

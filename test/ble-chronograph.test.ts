@@ -57,11 +57,11 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('scanning', () => {
-  it('creates no manager before Bluetooth is used', () => {
+  test('creates no manager before Bluetooth is used', () => {
     expect(createFixture().createManager).not.toHaveBeenCalled();
   });
 
-  it('lists supported devices only', async () => {
+  test('lists supported devices only', async () => {
     const headphones = { ...buildPocketPro(), id: 'headphones', localName: 'Headphones' };
     const { controller } = createFixture(buildPocketV2(), headphones, buildAc6000Mkiii());
 
@@ -74,7 +74,7 @@ describe('scanning', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [State.Unauthorized, 'permissionDenied'],
     [State.PoweredOff, 'poweredOff'],
     [State.Unsupported, 'unsupported'],
@@ -89,7 +89,7 @@ describe('scanning', () => {
     expect(controller.getState()).toMatchObject({ availability: expected, isScanning: false });
   });
 
-  it.each([
+  test.each([
     [BleErrorCode.LocationServicesDisabled, 'locationServicesOff'],
     [BleErrorCode.ScanStartFailed, 'scanFailed'],
   ])('reports scan error %i as %s', async (errorCode, expected) => {
@@ -102,7 +102,7 @@ describe('scanning', () => {
     expect(controller.getState()).toMatchObject({ availability: expected, isScanning: false });
   });
 
-  it('defers a sixth scan start until 30 s after the first', async () => {
+  test('defers a sixth scan start until 30 s after the first', async () => {
     const { controller, manager } = createFixture();
 
     for (let startCount = 0; startCount < 6; startCount += 1) {
@@ -117,7 +117,7 @@ describe('scanning', () => {
 });
 
 describe('FX Pocket V2', () => {
-  it('reports each shot of the selected device once', async () => {
+  test('reports each shot of the selected device once', async () => {
     const [selected, neighbour] = [buildPocketV2('selected'), buildPocketV2('neighbour')];
     const { manager, readings } = await createConnectedFixture(selected, neighbour);
 
@@ -130,7 +130,7 @@ describe('FX Pocket V2', () => {
     ]);
   });
 
-  it('stays connected when the device list stops scanning', async () => {
+  test('stays connected when the device list stops scanning', async () => {
     const { controller, getStatus } = await createConnectedFixture(buildPocketV2());
 
     await controller.startScanning();
@@ -140,7 +140,7 @@ describe('FX Pocket V2', () => {
     expect(getStatus()).toBe('connected');
   });
 
-  it('restarts a long scan without losing the connection', async () => {
+  test('restarts a long scan without losing the connection', async () => {
     const { controller, manager } = await createConnectedFixture(buildPocketV2());
     const snapshot = controller.getState();
 
@@ -150,7 +150,7 @@ describe('FX Pocket V2', () => {
     expect(controller.getState()).toBe(snapshot);
   });
 
-  it('loses the connection after 3 s without an advertisement', async () => {
+  test('loses the connection after 3 s without an advertisement', async () => {
     const peripheral = buildPocketV2();
     const { manager, getStatus } = await createConnectedFixture(peripheral);
 
@@ -160,7 +160,7 @@ describe('FX Pocket V2', () => {
     expect(getStatus()).toBe('reconnecting');
   });
 
-  it('reports disabled location services during a connection attempt', async () => {
+  test('reports disabled location services during a connection attempt', async () => {
     const { controller, manager } = createFixture();
     await controller.resume(buildPocketV2());
     await jest.advanceTimersByTimeAsync(0);
@@ -173,7 +173,7 @@ describe('FX Pocket V2', () => {
 });
 
 describe('FX Pocket Pro', () => {
-  it('reports two equal velocities as two shots', async () => {
+  test('reports two equal velocities as two shots', async () => {
     const peripheral = buildPocketPro();
     const { manager, readings } = await createConnectedFixture(peripheral);
 
@@ -183,7 +183,7 @@ describe('FX Pocket Pro', () => {
     expect(readings.map((reading) => reading.sequenceNumber)).toEqual([1, 2]);
   });
 
-  it('reports each shot once across a power cycle', async () => {
+  test('reports each shot once across a power cycle', async () => {
     const peripheral = buildPocketPro();
     const { manager, readings } = await createConnectedFixture(peripheral);
     manager.notify(peripheral, POCKET_PRO_SHOT);
@@ -197,7 +197,7 @@ describe('FX Pocket Pro', () => {
     expect(readings).toHaveLength(2);
   });
 
-  it('closes the native connection when the user disconnects', async () => {
+  test('closes the native connection when the user disconnects', async () => {
     const peripheral = buildPocketPro();
     const { controller, manager } = await createConnectedFixture(peripheral);
 
@@ -207,7 +207,7 @@ describe('FX Pocket Pro', () => {
     expect(manager.isConnected(peripheral)).toBe(false);
   });
 
-  it('fails when service discovery never completes', async () => {
+  test('fails when service discovery never completes', async () => {
     const peripheral = buildPocketPro();
     const { controller, manager, getStatus } = createFixture(peripheral);
     manager.client.discoverAllServicesAndCharacteristicsForDevice = () =>
@@ -221,7 +221,7 @@ describe('FX Pocket Pro', () => {
 });
 
 describe('FX True Ballistic', () => {
-  it('reports the captured shots as the device displayed them', async () => {
+  test('reports the captured shots as the device displayed them', async () => {
     const peripheral = buildTrueBallistic();
     const { manager, getVelocitiesMps } = await createConnectedFixture(peripheral);
 
@@ -234,13 +234,13 @@ describe('FX True Ballistic', () => {
     );
   });
 
-  it('reads the battery level', async () => {
+  test('reads the battery level', async () => {
     const { controller } = await createConnectedFixture(buildTrueBallistic());
 
     expect(controller.getState().connection).toMatchObject({ batteryPercent: 50 });
   });
 
-  it('stays connected when the battery level cannot be read', async () => {
+  test('stays connected when the battery level cannot be read', async () => {
     const { getStatus } = await createConnectedFixture({
       ...buildTrueBallistic(),
       readableValues: {},
@@ -249,7 +249,7 @@ describe('FX True Ballistic', () => {
     expect(getStatus()).toBe('connected');
   });
 
-  it('does not number a truncated or foreign packet', async () => {
+  test('does not number a truncated or foreign packet', async () => {
     const peripheral = buildTrueBallistic();
     const { manager, readings } = await createConnectedFixture(peripheral);
 
@@ -262,7 +262,7 @@ describe('FX True Ballistic', () => {
 });
 
 describe('Acetech AC6000 BT', () => {
-  it.each([
+  test.each([
     ['advertises its key', buildAc6000Mkiii(), AC6000_MKIII_CAPTURES],
     ['returns its key on request', buildAc6000(), AC6000_CAPTURES],
     [
@@ -278,7 +278,7 @@ describe('Acetech AC6000 BT', () => {
     expect(getVelocitiesMps()).toEqual(captures.map(({ velocityMps }) => velocityMps));
   });
 
-  it('writes only the captured key frame, to the command characteristic', async () => {
+  test('writes only the captured key frame, to the command characteristic', async () => {
     const { manager } = await createConnectedFixture(buildAc6000Mkiii());
 
     expect(manager.writes.map(([uuid, bytes]) => [uuid, formatHex(bytes)])).toEqual([
@@ -286,7 +286,7 @@ describe('Acetech AC6000 BT', () => {
     ]);
   });
 
-  it('fails when the unit never answers the handshake', async () => {
+  test('fails when the unit never answers the handshake', async () => {
     const { getStatus } = await createConnectedFixture({
       ...buildAc6000(),
       respondToWrite: undefined,

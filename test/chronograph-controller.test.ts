@@ -41,7 +41,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('scanning', () => {
-  it('lists the devices in range', async () => {
+  test('lists the devices in range', async () => {
     const { controller } = createFixture();
 
     await controller.startScanning();
@@ -54,7 +54,7 @@ describe('scanning', () => {
     });
   });
 
-  it('keeps the same snapshot when advertisements repeat', async () => {
+  test('keeps the same snapshot when advertisements repeat', async () => {
     const { controller } = createFixture();
     await controller.startScanning();
     const snapshot = controller.getState();
@@ -64,7 +64,7 @@ describe('scanning', () => {
     expect(controller.getState()).toBe(snapshot);
   });
 
-  it('does not scan when stopped before the permission is granted', async () => {
+  test('does not scan when stopped before the permission is granted', async () => {
     const { controller } = createFixture();
 
     const permissionRequest = controller.startScanning();
@@ -74,7 +74,7 @@ describe('scanning', () => {
     expect(controller.getState().isScanning).toBe(false);
   });
 
-  it('pauses while a connection attempt is pending', async () => {
+  test('pauses while a connection attempt is pending', async () => {
     const { controller, chronograph } = createFixture();
     jest.spyOn(chronograph, 'connect').mockReturnValue(new Promise(() => undefined));
     await controller.startScanning();
@@ -84,7 +84,7 @@ describe('scanning', () => {
     expect(controller.getState().isScanning).toBe(false);
   });
 
-  it('reports a denied permission', async () => {
+  test('reports a denied permission', async () => {
     const { controller, bluetoothAccess } = createFixture();
     jest.spyOn(bluetoothAccess, 'requestPermission').mockResolvedValue(false);
 
@@ -93,7 +93,7 @@ describe('scanning', () => {
     expect(controller.getState().availability).toBe('permissionDenied');
   });
 
-  it('starts once the permission is granted in the system settings', async () => {
+  test('starts once the permission is granted in the system settings', async () => {
     const { controller, bluetoothAccess, enterForeground } = createFixture();
     jest.spyOn(bluetoothAccess, 'requestPermission').mockResolvedValue(false);
     await controller.startScanning();
@@ -103,20 +103,23 @@ describe('scanning', () => {
     expect(controller.getState().isScanning).toBe(true);
   });
 
-  it.each(['poweredOff', 'unsupported'] as const)('stops when the adapter is %s', async (state) => {
-    const { controller, controls } = createFixture();
-    await controller.startScanning();
+  test.each(['poweredOff', 'unsupported'] as const)(
+    'stops when the adapter is %s',
+    async (state) => {
+      const { controller, controls } = createFixture();
+      await controller.startScanning();
 
-    controls.setAdapterState(state);
+      controls.setAdapterState(state);
 
-    expect(controller.getState()).toMatchObject({
-      availability: state,
-      isScanning: false,
-      devices: [],
-    });
-  });
+      expect(controller.getState()).toMatchObject({
+        availability: state,
+        isScanning: false,
+        devices: [],
+      });
+    },
+  );
 
-  it('starts when Bluetooth is switched on', async () => {
+  test('starts when Bluetooth is switched on', async () => {
     const { controller, controls } = createFixture();
     controls.setAdapterState('poweredOff');
     await controller.startScanning();
@@ -126,7 +129,7 @@ describe('scanning', () => {
     expect(controller.getState().isScanning).toBe(true);
   });
 
-  it('retries a failed scan on return to the foreground', async () => {
+  test('retries a failed scan on return to the foreground', async () => {
     const { controller, controls, enterForeground } = createFixture();
     await controller.startScanning();
     controls.failScan('locationServicesOff');
@@ -138,7 +141,7 @@ describe('scanning', () => {
 });
 
 describe('connecting', () => {
-  it('reports the device and its battery level', async () => {
+  test('reports the device and its battery level', async () => {
     const { controller } = await createConnectedFixture();
 
     expect(controller.getState().connection).toEqual({
@@ -148,7 +151,7 @@ describe('connecting', () => {
     });
   });
 
-  it('does not retry a failed first attempt', async () => {
+  test('does not retry a failed first attempt', async () => {
     const { controller, controls, getStatus } = createFixture();
     controls.dropConnection();
     await controller.connect(FAKE_POCKET_PRO);
@@ -159,7 +162,7 @@ describe('connecting', () => {
     expect(getStatus()).toBe('failed');
   });
 
-  it('fails when Bluetooth is off', async () => {
+  test('fails when Bluetooth is off', async () => {
     const { controller, controls, getStatus } = createFixture();
     controls.setAdapterState('poweredOff');
 
@@ -168,7 +171,7 @@ describe('connecting', () => {
     expect(getStatus()).toBe('failed');
   });
 
-  it('ignores the result of an attempt that the user cancelled', async () => {
+  test('ignores the result of an attempt that the user cancelled', async () => {
     const { controller, getStatus } = createFixture();
     await controller.startScanning();
 
@@ -179,7 +182,7 @@ describe('connecting', () => {
     expect(getStatus()).toBe('disconnected');
   });
 
-  it('resumes a remembered device without requesting permission', async () => {
+  test('resumes a remembered device without requesting permission', async () => {
     const { controller, bluetoothAccess, getStatus } = createFixture();
     const requestPermission = jest.spyOn(bluetoothAccess, 'requestPermission');
 
@@ -190,7 +193,7 @@ describe('connecting', () => {
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
-  it('keeps the current connection when asked to resume', async () => {
+  test('keeps the current connection when asked to resume', async () => {
     const { controller } = await createConnectedFixture();
     const { connection } = controller.getState();
 
@@ -201,7 +204,7 @@ describe('connecting', () => {
 });
 
 describe('readings', () => {
-  it('ignores a repeated sequence number', async () => {
+  test('ignores a repeated sequence number', async () => {
     const { controls, velocitiesMps } = await createConnectedFixture();
 
     controls.fireShot(280);
@@ -210,7 +213,7 @@ describe('readings', () => {
     expect(velocitiesMps).toEqual([280]);
   });
 
-  it('reports a gap in the counter as missed shots', async () => {
+  test('reports a gap in the counter as missed shots', async () => {
     const { controller, controls } = await createConnectedFixture();
     const onMissedShots = jest.fn();
     controller.onMissedShots(onMissedShots);
@@ -222,7 +225,7 @@ describe('readings', () => {
     expect(onMissedShots.mock.calls).toEqual([[1]]);
   });
 
-  it('accepts a reused sequence number after the device restarts', async () => {
+  test('accepts a reused sequence number after the device restarts', async () => {
     const { controls, velocitiesMps } = await createConnectedFixture();
     controls.fireShot(280);
 
@@ -235,7 +238,7 @@ describe('readings', () => {
 });
 
 describe('reconnecting', () => {
-  it('reports one loss and one reconnection, however many attempts fail', async () => {
+  test('reports one loss and one reconnection, however many attempts fail', async () => {
     const { controller, controls } = await createConnectedFixture();
     const events: string[] = [];
     controller.onConnectionLost(() => events.push('lost'));
@@ -249,7 +252,7 @@ describe('reconnecting', () => {
     expect(events).toEqual(['lost', 'connected']);
   });
 
-  it('starts each attempt 2 s after the previous one settles', async () => {
+  test('starts each attempt 2 s after the previous one settles', async () => {
     const { chronograph, controls } = await createConnectedFixture();
     const lossTimeMs = Date.now();
     const attemptTimesMs: number[] = [];
@@ -264,7 +267,7 @@ describe('reconnecting', () => {
     expect(attemptTimesMs).toEqual([2000, 9000, 16_000]);
   });
 
-  it('reconnects at once when Bluetooth is switched on again', async () => {
+  test('reconnects at once when Bluetooth is switched on again', async () => {
     const { controls, getStatus } = await createConnectedFixture();
     controls.setAdapterState('poweredOff');
     await jest.advanceTimersByTimeAsync(60_000);
@@ -275,7 +278,7 @@ describe('reconnecting', () => {
     expect(getStatus()).toBe('connected');
   });
 
-  it('reconnects at once on return to the foreground', async () => {
+  test('reconnects at once on return to the foreground', async () => {
     const { controls, getStatus, enterForeground } = await createConnectedFixture();
     controls.restartDevice();
 
@@ -284,7 +287,7 @@ describe('reconnecting', () => {
     expect(getStatus()).toBe('connected');
   });
 
-  it('leaves no timer running after dispose', async () => {
+  test('leaves no timer running after dispose', async () => {
     const { controller, controls } = await createConnectedFixture();
     await controller.startScanning();
     controls.dropConnection();

@@ -13,7 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
 // jest-expo has no mock of this Android-only native module.
 jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
 
-it(`opens the empty Rack with the production adapters on ${Platform.OS}`, async () => {
+test(`opens the empty Rack with the production adapters on ${Platform.OS}`, async () => {
   const services = createServices(
     createProductionDependencies({
       apiBaseUrl: 'https://api.kneepoint.test',

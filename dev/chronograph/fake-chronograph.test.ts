@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('createFakeChronograph', () => {
-  it('continues a replay where a disconnection paused it', async () => {
+  test('continues a replay where a disconnection paused it', async () => {
     const { controls, chronograph, velocitiesMps } = await createConnectedFake();
     controls.replayScript([280, 281, 282], 100);
     jest.advanceTimersByTime(100);
@@ -26,7 +26,7 @@ describe('createFakeChronograph', () => {
     expect(velocitiesMps).toEqual([280, 281, 282]);
   });
 
-  it('replays one sweep step per call', async () => {
+  test('replays one sweep step per call', async () => {
     const { controls, velocitiesMps } = await createConnectedFake();
 
     controls.replayNextSweepStep(100);

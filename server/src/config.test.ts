@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { parseConfig, productionConfigSchema } from './config.js';
 
 const VALID_ENVIRONMENT = {
@@ -6,18 +6,18 @@ const VALID_ENVIRONMENT = {
   GOOGLE_CLIENT_IDS: 'a.apps.googleusercontent.com, b.apps.googleusercontent.com',
 };
 
-it('splits GOOGLE_CLIENT_IDS at commas', () => {
+test('splits GOOGLE_CLIENT_IDS at commas', () => {
   expect(parseConfig(productionConfigSchema, VALID_ENVIRONMENT).GOOGLE_CLIENT_IDS).toEqual([
     'a.apps.googleusercontent.com',
     'b.apps.googleusercontent.com',
   ]);
 });
 
-it('uses the default for an empty variable', () => {
+test('uses the default for an empty variable', () => {
   expect(parseConfig(productionConfigSchema, { ...VALID_ENVIRONMENT, PORT: '' }).PORT).toBe(3000);
 });
 
-it.each([
+test.each([
   ['DATABASE_URL', undefined],
   ['DATABASE_URL', 'mysql://127.0.0.1/kneepoint'],
   ['GOOGLE_CLIENT_IDS', 'not-a-client-id'],

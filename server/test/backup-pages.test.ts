@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import type { BackupPage } from '../src/contract/backup.js';
 import { buildGun, buildShots, buildUpload } from './builders.js';
 import { setUpTestDatabase } from './test-database.js';
@@ -31,37 +31,37 @@ function listStringIds(pages: BackupPage[]): string[] {
   return pages.flatMap((page) => page.shotStrings.map((shotString) => shotString.id));
 }
 
-it('returns one empty page for a new user', async () => {
+test('returns one empty page for a new user', async () => {
   expect(await getAllPages()).toEqual([
     { guns: [], userProjectiles: [], sweeps: [], shotStrings: [], nextCursor: null },
   ]);
 });
 
-it('ends a page at 100 strings', async () => {
+test('ends a page at 100 strings', async () => {
   await uploadStrings(101, 1);
 
   expect((await getAllPages()).map((page) => page.shotStrings.length)).toEqual([100, 1]);
 });
 
-it('ends a page at 5,000 shots, with no empty page after a full one', async () => {
+test('ends a page at 5,000 shots, with no empty page after a full one', async () => {
   await uploadStrings(10, 1000);
 
   expect((await getAllPages()).map((page) => page.shotStrings.length)).toEqual([5, 5]);
 });
 
-it('returns every string once across the pages', async () => {
+test('returns every string once across the pages', async () => {
   const stringIds = await uploadStrings(12, 1000);
 
   expect(listStringIds(await getAllPages())).toEqual(stringIds);
 });
 
-it('includes a shared gun once in every page', async () => {
+test('includes a shared gun once in every page', async () => {
   await uploadStrings(7, 1000);
 
   expect((await getAllPages()).map((page) => page.guns.length)).toEqual([1, 1]);
 });
 
-it('continues from a cursor whose string has been deleted', async () => {
+test('continues from a cursor whose string has been deleted', async () => {
   const stringIds = await uploadStrings(7, 1000);
   const cursor = String((await client.getBackupPage()).nextCursor);
   await client.deleteString(cursor).expect(204);

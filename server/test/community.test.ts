@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { buildContribution, buildUpload, buildVelocities } from './builders.js';
 import { setUpTestDatabase } from './test-database.js';
 import { expectError, signIn, startTestServer, type TestClient } from './test-server.js';
@@ -14,19 +14,19 @@ beforeEach(async () => {
   client = await signIn(serverUrl);
 });
 
-it('has no figure for a projectile without contributions', async () => {
+test('has no figure for a projectile without contributions', async () => {
   await client.postContribution(buildContribution()).expect(204);
 
   expect(await client.getFigure('other-pellet')).toEqual(EMPTY_FIGURE);
 });
 
-it('contributes nothing when a string is backed up', async () => {
+test('contributes nothing when a string is backed up', async () => {
   await client.putString(buildUpload()).expect(204);
 
   expect(await client.getFigure()).toEqual(EMPTY_FIGURE);
 });
 
-it('computes the sample SD of the velocities', async () => {
+test('computes the sample SD of the velocities', async () => {
   const velocitiesMps = [280, 282, 281, 279, 283];
   await client.postContribution(buildContribution({ velocitiesMps })).expect(204);
 
@@ -34,7 +34,7 @@ it('computes the sample SD of the velocities', async () => {
   expect((await client.getFigure()).meanStandardDeviationMps).toBeCloseTo(Math.sqrt(10 / 4), 10);
 });
 
-it('gives each contributor the same weight', async () => {
+test('gives each contributor the same weight', async () => {
   const otherClient = await signIn(serverUrl, 'second');
   for (const velocitiesMps of [1, 2, 3].map(buildVelocities)) {
     await client.postContribution(buildContribution({ velocitiesMps })).expect(204);
@@ -48,7 +48,7 @@ it('gives each contributor the same weight', async () => {
   });
 });
 
-it('replaces the earlier contribution of a string', async () => {
+test('replaces the earlier contribution of a string', async () => {
   const contribution = buildContribution();
   await client.postContribution(contribution).expect(204);
   await client.postContribution({ ...contribution, velocitiesMps: buildVelocities(3) }).expect(204);
@@ -60,7 +60,7 @@ it('replaces the earlier contribution of a string', async () => {
   });
 });
 
-it('moves a contribution when its projectile is corrected', async () => {
+test('moves a contribution when its projectile is corrected', async () => {
   const contribution = buildContribution();
   await client.postContribution(contribution).expect(204);
   await client.postContribution({ ...contribution, projectileId: 'other-pellet' }).expect(204);
@@ -69,7 +69,7 @@ it('moves a contribution when its projectile is corrected', async () => {
   expect((await client.getFigure('other-pellet')).stringCount).toBe(1);
 });
 
-it('withdraws a contribution', async () => {
+test('withdraws a contribution', async () => {
   const contribution = buildContribution();
   await client.postContribution(contribution).expect(204);
   await client.deleteContribution(contribution.stringId).expect(204);
@@ -77,7 +77,7 @@ it('withdraws a contribution', async () => {
   expect(await client.getFigure()).toEqual(EMPTY_FIGURE);
 });
 
-it('accepts a contribution after a withdrawal of the same string', async () => {
+test('accepts a contribution after a withdrawal of the same string', async () => {
   const contribution = buildContribution();
   await client.deleteContribution(contribution.stringId).expect(204);
   await client.postContribution(contribution).expect(204);
@@ -85,14 +85,14 @@ it('accepts a contribution after a withdrawal of the same string', async () => {
   expect((await client.getFigure()).stringCount).toBe(1);
 });
 
-it('refuses the contribution of a deleted string', async () => {
+test('refuses the contribution of a deleted string', async () => {
   const contribution = buildContribution();
   await client.deleteString(contribution.stringId).expect(204);
 
   expectError(await client.postContribution(contribution), 410, 'string_deleted');
 });
 
-it.each([
+test.each([
   [29.9, 0],
   [30, 1],
   [450, 1],

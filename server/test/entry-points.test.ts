@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { createRequire } from 'node:module';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { setUpTestDatabase } from './test-database.js';
 import { expectError, postIdToken, signIn } from './test-server.js';
 
@@ -45,20 +45,20 @@ describe('the production entry point', () => {
     return { child, exitCode, serverUrl: `http://127.0.0.1:${JSON.parse(firstLine).port}` };
   }
 
-  it('refuses to start without GOOGLE_CLIENT_IDS', async () => {
+  test('refuses to start without GOOGLE_CLIENT_IDS', async () => {
     const { child, exitCode } = spawnEntryPoint('src/index.ts', { DATABASE_URL: databaseUrl });
 
     expect(await text(child.stderr)).toContain('GOOGLE_CLIENT_IDS');
     expect(await exitCode).toBe(1);
   });
 
-  it('refuses a test account', async () => {
+  test('refuses a test account', async () => {
     const { serverUrl } = await startProductionServer();
 
     expectError(await postIdToken(serverUrl, 'test-account:first'), 401, 'invalid_id_token');
   });
 
-  it('exits with code 0 on SIGTERM', async () => {
+  test('exits with code 0 on SIGTERM', async () => {
     const { child, exitCode } = await startProductionServer();
     child.kill('SIGTERM');
 
@@ -67,7 +67,7 @@ describe('the production entry point', () => {
 });
 
 describe('the development entry point', () => {
-  it.each([
+  test.each([
     ['unset', ''],
     ['unreachable', databaseUrl.replace('kneepoint_temporary', 'missing')],
   ])('prints one line and exits with code 0 when DATABASE_URL is %s', async (_name, url) => {
@@ -79,7 +79,7 @@ describe('the development entry point', () => {
 });
 
 describe('the temporary entry point', () => {
-  it.each(['SIGINT', 'SIGTERM'] as const)('drops its database on %s', async (signal) => {
+  test.each(['SIGINT', 'SIGTERM'] as const)('drops its database on %s', async (signal) => {
     // The application name identifies this child's connections among those of other tests.
     const applicationName = `entry-point-test-${process.pid}`;
     const { child, exitCode } = spawnEntryPoint('dev/temporary.ts', {

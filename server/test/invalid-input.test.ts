@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import type { StringUpload } from '../src/contract/backup.js';
 import { MAX_BODY_BYTES } from '../src/http/json-body.js';
 import {
@@ -27,7 +27,7 @@ function buildUploadWithShot(changes: object): StringUpload {
 describe('an invalid upload', () => {
   const fullUpload = buildFullUpload();
 
-  it.each<[string, string, StringUpload]>([
+  test.each<[string, string, StringUpload]>([
     ['NUL in text', 'gun.notes', buildUpload({}, buildGun({ notes: 'a\0b' }))],
     ['an unpaired surrogate', 'shotString.label', buildUpload({ label: 'a\ud83c' })],
     ['a 61-character label', 'shotString.label', buildUpload({ label: 'a'.repeat(61) })],
@@ -69,7 +69,7 @@ describe('an invalid upload', () => {
     expect(response.body.error.message.split(':')[0]).toBe(path);
   });
 
-  it('with a velocity that overflows a double is refused', async () => {
+  test('with a velocity that overflows a double is refused', async () => {
     const upload = buildUploadWithShot({ velocityMps: 123.456 });
     const body = JSON.stringify(upload).replace('123.456', '1e999');
     const response = await client.agent
@@ -80,7 +80,7 @@ describe('an invalid upload', () => {
     expectError(response, 400, 'invalid_request');
   });
 
-  it('with a path id that differs from the body is refused', async () => {
+  test('with a path id that differs from the body is refused', async () => {
     const response = await client.agent.put(`/strings/${randomUUID()}`).send(buildUpload());
 
     expectError(response, 400, 'id_mismatch');
@@ -92,7 +92,7 @@ describe.each([
   ['post', '/community/contributions'],
   ['post', '/auth/google'],
 ] as const)('%s %s', (method, path) => {
-  it.each([
+  test.each([
     ['malformed JSON', 'application/json', '{"a":', 400, 'invalid_json'],
     ['an array', 'application/json', '[]', 400, 'invalid_request'],
     ['an empty body', 'application/json', '', 400, 'invalid_request'],
@@ -115,14 +115,14 @@ describe.each([
     expectError(await client.agent[method](path).type(contentType).send(body), status, code);
   });
 
-  it('refuses a corrupt gzip body', async () => {
+  test('refuses a corrupt gzip body', async () => {
     const response = await client.agent[method](path).set('Content-Encoding', 'gzip').send({});
 
     expectError(response, 400, 'invalid_request');
   });
 });
 
-it.each([
+test.each([
   ['four velocities', { velocitiesMps: [280, 281, 282, 283] }],
   ['1,001 velocities', { velocitiesMps: Array<number>(1001).fill(280) }],
   ['a negative velocity', { velocitiesMps: [280, 281, 282, 283, -1] }],
@@ -131,7 +131,7 @@ it.each([
   expectError(await client.postContribution(buildContribution(changes)), 400, 'invalid_request');
 });
 
-it.each([
+test.each([
   ['delete', '/strings/1'],
   ['delete', '/community/contributions/1'],
   ['get', '/backup?cursor=1'],
@@ -141,6 +141,6 @@ it.each([
   expectError(await client.agent[method](path), 400, 'invalid_request');
 });
 
-it('answers an unknown route with not_found', async () => {
+test('answers an unknown route with not_found', async () => {
   expectError(await client.agent.get('/unknown'), 404, 'not_found');
 });

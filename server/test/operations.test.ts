@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import supertest from 'supertest';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDevelopmentApp } from '../dev/development-app.js';
 import { createApp } from '../src/app.js';
 import { createDatabase } from '../src/database/create-database.js';
@@ -19,13 +19,13 @@ const testDatabase = await setUpTestDatabase();
 const { database } = testDatabase;
 
 describe('GET /health', () => {
-  it('succeeds without a session', async () => {
+  test('succeeds without a session', async () => {
     await supertest(await startTestServer(testDatabase))
       .get('/health')
       .expect(200, { status: 'ok' });
   });
 
-  it('fails with 503 when the database is unavailable', async () => {
+  test('fails with 503 when the database is unavailable', async () => {
     const closedDatabase = createDatabase(testDatabase.databaseUrl, pino({ level: 'silent' }));
     await closedDatabase.destroy();
     const serverUrl = await startTestServer({ ...testDatabase, database: closedDatabase });
@@ -35,7 +35,7 @@ describe('GET /health', () => {
 });
 
 describe('response headers', () => {
-  it('include security headers and forbid caching', async () => {
+  test('include security headers and forbid caching', async () => {
     const { headers } = await supertest(await startTestServer(testDatabase)).get('/health');
 
     expect(headers).toMatchObject({
@@ -45,7 +45,7 @@ describe('response headers', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['production', 'http://localhost:8081', false, createApp],
     ['development', 'http://localhost:8081', true, createDevelopmentApp],
     ['development', 'http://127.0.0.1:4173', true, createDevelopmentApp],
@@ -59,7 +59,7 @@ describe('response headers', () => {
 });
 
 describe('rate limits', () => {
-  it('admit a first backup of 1,000 shared strings by default', async () => {
+  test('admit a first backup of 1,000 shared strings by default', async () => {
     const client = await signIn(await startTestServer(testDatabase));
     for (const upload of Array.from({ length: 1000 }, () => buildUpload())) {
       await client.putString(upload).expect(204);
@@ -69,21 +69,21 @@ describe('rate limits', () => {
     }
   }, 180_000);
 
-  it('refuse a request above REQUESTS_PER_MINUTE, with Retry-After', async () => {
+  test('refuse a request above REQUESTS_PER_MINUTE, with Retry-After', async () => {
     const request = supertest(await startTestServer(testDatabase, { REQUESTS_PER_MINUTE: '1' }));
     await request.get('/health').expect(200);
 
     expectError(await request.get('/health').expect('Retry-After', /^\d+$/), 429, 'rate_limited');
   });
 
-  it('refuse a sign-in above SIGN_INS_PER_MINUTE', async () => {
+  test('refuse a sign-in above SIGN_INS_PER_MINUTE', async () => {
     const serverUrl = await startTestServer(testDatabase, { SIGN_INS_PER_MINUTE: '1' });
     await signIn(serverUrl);
 
     expectError(await postIdToken(serverUrl, 'test-account:first'), 429, 'rate_limited');
   });
 
-  it('count clients separately behind a trusted proxy', async () => {
+  test('count clients separately behind a trusted proxy', async () => {
     const environment = { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: '1' };
     const request = supertest(await startTestServer(testDatabase, environment));
 
@@ -100,7 +100,7 @@ describe('the log', () => {
     return { lines, client: await signIn(serverUrl) };
   }
 
-  it('has one JSON line per request with its method, path and status', async () => {
+  test('has one JSON line per request with its method, path and status', async () => {
     const { lines, client } = await signInWithLog();
     await client.getBackupPage();
 
@@ -110,7 +110,7 @@ describe('the log', () => {
     ]);
   });
 
-  it('contains no token', async () => {
+  test('contains no token', async () => {
     const { lines, client } = await signInWithLog();
     await client.getBackupPage();
 
@@ -118,7 +118,7 @@ describe('the log', () => {
     expect(lines.join()).not.toContain('test-account');
   });
 
-  it('reports a database error without the row contents', async () => {
+  test('reports a database error without the row contents', async () => {
     const { lines, client } = await signInWithLog();
     await database.raw('ALTER TABLE guns ADD CONSTRAINT always_fails CHECK (false)');
     onTestFinished(async () => {
@@ -133,7 +133,7 @@ describe('the log', () => {
 });
 
 describe('migrations', () => {
-  it('roll back to an empty schema', async () => {
+  test('roll back to an empty schema', async () => {
     await database.migrate.rollback(undefined, true);
 
     expect(await database.schema.hasTable('users')).toBe(false);

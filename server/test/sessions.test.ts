@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { saveContribution } from '../src/community/queries.js';
 import { buildContribution, buildFullUpload } from './builders.js';
 import { readAllRows, setUpTestDatabase } from './test-database.js';
@@ -27,17 +27,17 @@ async function expireAllSessions(): Promise<void> {
 }
 
 describe('sign-in', () => {
-  it('refuses an ID token that the verifier rejects', async () => {
+  test('refuses an ID token that the verifier rejects', async () => {
     expectError(await postIdToken(serverUrl, 'invalid'), 401, 'invalid_id_token');
   });
 
-  it('identifies one user when an account signs in twice concurrently', async () => {
+  test('identifies one user when an account signs in twice concurrently', async () => {
     const [first, second] = await Promise.all([signIn(serverUrl), signIn(serverUrl)]);
 
     expect(second.userId).toBe(first.userId);
   });
 
-  it('stores only the hash of the session token', async () => {
+  test('stores only the hash of the session token', async () => {
     const { sessionToken, userId, expiresAt } = await signIn(serverUrl);
 
     expect(await database('sessions')).toEqual([
@@ -49,7 +49,7 @@ describe('sign-in', () => {
     ]);
   });
 
-  it('sets the expiry from SESSION_LIFETIME_DAYS', async () => {
+  test('sets the expiry from SESSION_LIFETIME_DAYS', async () => {
     const client = await signIn(
       await startTestServer(testDatabase, { SESSION_LIFETIME_DAYS: '7' }),
     );
@@ -57,7 +57,7 @@ describe('sign-in', () => {
     expect(Math.round((client.expiresAt - Date.now()) / MS_PER_DAY)).toBe(7);
   });
 
-  it('deletes expired sessions', async () => {
+  test('deletes expired sessions', async () => {
     await signIn(serverUrl, 'first');
     await expireAllSessions();
     const { userId } = await signIn(serverUrl, 'second');
@@ -67,7 +67,7 @@ describe('sign-in', () => {
 });
 
 describe('a session', () => {
-  it.each([
+  test.each([
     ['put', '/strings/1'],
     ['delete', '/strings/1'],
     ['get', '/backup'],
@@ -85,14 +85,14 @@ describe('a session', () => {
     ['an upload', (client: TestClient) => client.putString(buildFullUpload())],
     ['a restore', (client: TestClient) => client.agent.get('/backup')],
   ])('in %s', (_name, sendRequest) => {
-    it('is refused after its expiry', async () => {
+    test('is refused after its expiry', async () => {
       const client = await signIn(serverUrl);
       await expireAllSessions();
 
       expectError(await sendRequest(client), 401, 'invalid_session');
     });
 
-    it('is refused after sign-out', async () => {
+    test('is refused after sign-out', async () => {
       const client = await signIn(serverUrl);
       await client.agent.delete('/auth/session').expect(204);
 
@@ -100,7 +100,7 @@ describe('a session', () => {
     });
   });
 
-  it("survives the sign-out of the user's other phone", async () => {
+  test("survives the sign-out of the user's other phone", async () => {
     const firstPhone = await signIn(serverUrl);
     const secondPhone = await signIn(serverUrl);
     await firstPhone.agent.delete('/auth/session').expect(204);
@@ -108,7 +108,7 @@ describe('a session', () => {
     await secondPhone.agent.get('/backup').expect(200);
   });
 
-  it('is accepted by another instance on the same database', async () => {
+  test('is accepted by another instance on the same database', async () => {
     const { sessionToken } = await signIn(serverUrl);
     const otherInstance = supertest(await startTestServer(testDatabase));
 
@@ -117,7 +117,7 @@ describe('a session', () => {
 });
 
 describe('account deletion', () => {
-  it('leaves no row in any table', async () => {
+  test('leaves no row in any table', async () => {
     const client = await signIn(serverUrl);
     await client.putString(buildFullUpload()).expect(204);
     await client.postContribution(buildContribution()).expect(204);
@@ -127,7 +127,7 @@ describe('account deletion', () => {
     expect(await readAllRows(database)).toEqual({});
   });
 
-  it("revokes the session of the user's other phone", async () => {
+  test("revokes the session of the user's other phone", async () => {
     const firstPhone = await signIn(serverUrl);
     const secondPhone = await signIn(serverUrl);
     await firstPhone.agent.delete('/account').expect(204);
@@ -135,7 +135,7 @@ describe('account deletion', () => {
     expectError(await secondPhone.agent.get('/backup'), 401, 'invalid_session');
   });
 
-  it('fails a contribution that was authenticated before it', async () => {
+  test('fails a contribution that was authenticated before it', async () => {
     const client = await signIn(serverUrl);
     await client.agent.delete('/account').expect(204);
 
@@ -144,7 +144,7 @@ describe('account deletion', () => {
     ).rejects.toMatchObject({ code: 'invalid_session' });
   });
 
-  it('leaves no row when uploads race with it', async () => {
+  test('leaves no row when uploads race with it', async () => {
     const client = await signIn(serverUrl);
     const createUploadRequests = () =>
       Array.from({ length: 10 }, () => client.putString(buildFullUpload()));

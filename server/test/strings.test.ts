@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   buildContribution,
   buildFullUpload,
@@ -24,7 +24,7 @@ async function listPopulatedTables(): Promise<string[]> {
 }
 
 describe('PUT /strings/{id}', () => {
-  it('restores the string, gun, sweep and user projectile as uploaded', async () => {
+  test('restores the string, gun, sweep and user projectile as uploaded', async () => {
     const upload = buildFullUpload();
     await client.putString(upload).expect(204);
 
@@ -37,7 +37,7 @@ describe('PUT /strings/{id}', () => {
     });
   });
 
-  it('stores one copy when an upload is repeated', async () => {
+  test('stores one copy when an upload is repeated', async () => {
     const upload = buildUpload();
     await client.putString(upload).expect(204);
     await client.putString(upload).expect(204);
@@ -45,7 +45,7 @@ describe('PUT /strings/{id}', () => {
     expect((await client.getBackupPage()).shotStrings).toEqual([upload.shotString]);
   });
 
-  it.each([
+  test.each([
     ['replaces the string when updatedAt is greater', CREATED_AT + 1, 'edited'],
     ['ignores the string when updatedAt is equal', CREATED_AT, 'original'],
     ['ignores the string when updatedAt is smaller', CREATED_AT - 1, 'original'],
@@ -62,7 +62,7 @@ describe('PUT /strings/{id}', () => {
     ['sweep', 'sweeps', { label: 'Renamed' }],
     ['userProjectile', 'userProjectiles', { deletedAt: CREATED_AT }],
   ] as const)('with an edited %s', (uploadKey, pageKey, changes) => {
-    it('stores a newer edit that arrives with an unchanged string', async () => {
+    test('stores a newer edit that arrives with an unchanged string', async () => {
       const upload = buildFullUpload();
       const newerRecord = { ...upload[uploadKey], ...changes, updatedAt: CREATED_AT + 1 };
       await client.putString(upload).expect(204);
@@ -71,7 +71,7 @@ describe('PUT /strings/{id}', () => {
       expect((await client.getBackupPage())[pageKey]).toEqual([newerRecord]);
     });
 
-    it('ignores an older edit that arrives with a newer string', async () => {
+    test('ignores an older edit that arrives with a newer string', async () => {
       const upload = buildFullUpload();
       const olderRecord = { ...upload[uploadKey], ...changes, updatedAt: CREATED_AT - 1 };
       const newerUpload = editString(upload, { updatedAt: CREATED_AT + 1 });
@@ -82,7 +82,7 @@ describe('PUT /strings/{id}', () => {
     });
   });
 
-  it('keeps the newest of several concurrent edits', async () => {
+  test('keeps the newest of several concurrent edits', async () => {
     const upload = buildUpload();
     const edits = [3, 9, 1, 7, 5].map((updatedAt) => editString(upload, { updatedAt }));
     await Promise.all(edits.map((edit) => client.putString(edit).expect(204)));
@@ -90,7 +90,7 @@ describe('PUT /strings/{id}', () => {
     expect((await client.getBackupPage()).shotStrings[0]?.updatedAt).toBe(9);
   });
 
-  it('deletes a user projectile when its last string changes to another projectile', async () => {
+  test('deletes a user projectile when its last string changes to another projectile', async () => {
     const upload = buildFullUpload();
     const { projectile } = buildUpload().shotString;
     const edit = editString(upload, { projectile, updatedAt: CREATED_AT + 1 });
@@ -100,14 +100,14 @@ describe('PUT /strings/{id}', () => {
     expect(await listPopulatedTables()).not.toContain('user_projectiles');
   });
 
-  it('does not store the Bluetooth device id of a shot', async () => {
+  test('does not store the Bluetooth device id of a shot', async () => {
     const shots = buildShots(1).map((shot) => ({ ...shot, deviceId: 'AA:BB:CC' }));
     await client.putString(buildUpload({ shots })).expect(204);
 
     expect(JSON.stringify(await readAllRows(testDatabase.database))).not.toContain('AA:BB:CC');
   });
 
-  it.each([0, Number.MIN_VALUE, 0.1 + 0.2, Number.MAX_VALUE])(
+  test.each([0, Number.MIN_VALUE, 0.1 + 0.2, Number.MAX_VALUE])(
     'restores the velocity %d exactly',
     async (velocityMps) => {
       const shots = buildShots(1).map((shot) => ({ ...shot, velocityMps }));
@@ -117,7 +117,7 @@ describe('PUT /strings/{id}', () => {
     },
   );
 
-  it.each(['🎯 Příliš żółć', "'); DROP TABLE guns; -- ? :userId $1", '\\u0000 "\n\u0001'])(
+  test.each(['🎯 Příliš żółć', "'); DROP TABLE guns; -- ? :userId $1", '\\u0000 "\n\u0001'])(
     'restores the text %j exactly',
     async (notes) => {
       await client.putString(buildUpload({}, buildGun({ notes }))).expect(204);
@@ -126,7 +126,7 @@ describe('PUT /strings/{id}', () => {
     },
   );
 
-  it('accepts 1,000 shots together with the longest notes', async () => {
+  test('accepts 1,000 shots together with the longest notes', async () => {
     const gun = buildGun({ notes: '\u0001'.repeat(2000) });
     await client.putString(buildUpload({ shots: buildShots(1000) }, gun)).expect(204);
 
@@ -135,7 +135,7 @@ describe('PUT /strings/{id}', () => {
 });
 
 describe('DELETE /strings/{id}', () => {
-  it('leaves only a tombstone of the last string, its records and its contribution', async () => {
+  test('leaves only a tombstone of the last string, its records and its contribution', async () => {
     const upload = buildFullUpload();
     const stringId = upload.shotString.id;
     await client.putString(upload).expect(204);
@@ -145,7 +145,7 @@ describe('DELETE /strings/{id}', () => {
     expect(await listPopulatedTables()).toEqual(['sessions', 'string_tombstones', 'users']);
   });
 
-  it('keeps the records that another string refers to', async () => {
+  test('keeps the records that another string refers to', async () => {
     const upload = buildFullUpload();
     await client.putString(upload).expect(204);
     const expectedPage = await client.getBackupPage();
@@ -156,20 +156,20 @@ describe('DELETE /strings/{id}', () => {
     expect(await client.getBackupPage()).toEqual(expectedPage);
   });
 
-  it('succeeds repeatedly for an id that was never stored', async () => {
+  test('succeeds repeatedly for an id that was never stored', async () => {
     const stringId = randomUUID();
     await client.deleteString(stringId).expect(204);
     await client.deleteString(stringId).expect(204);
   });
 
-  it('makes a later upload fail with string_deleted', async () => {
+  test('makes a later upload fail with string_deleted', async () => {
     const upload = buildUpload();
     await client.deleteString(upload.shotString.id).expect(204);
 
     expectError(await client.putString(upload), 410, 'string_deleted');
   });
 
-  it('leaves no record when uploads race with their deletions', async () => {
+  test('leaves no record when uploads race with their deletions', async () => {
     const uploads = Array.from({ length: 30 }, buildFullUpload);
     await Promise.all(
       uploads.flatMap((upload) => [

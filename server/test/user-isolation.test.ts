@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import type { BackupPage } from '../src/contract/backup.js';
 import { buildContribution, buildFullUpload, buildVelocities, CREATED_AT } from './builders.js';
 import { setUpTestDatabase } from './test-database.js';
@@ -30,7 +30,7 @@ async function expectOwnerDataUnchanged(): Promise<void> {
   ).toEqual([expect.closeTo(1, 10)]);
 }
 
-it("does not return another user's records", async () => {
+test("does not return another user's records", async () => {
   expect(await otherUser.getBackupPage()).toEqual({
     guns: [],
     userProjectiles: [],
@@ -40,7 +40,7 @@ it("does not return another user's records", async () => {
   });
 });
 
-it('keeps separate copies when two users upload the same ids', async () => {
+test('keeps separate copies when two users upload the same ids', async () => {
   const updatedAt = CREATED_AT + 1;
   const newerUpload = {
     shotString: { ...upload.shotString, updatedAt },
@@ -54,33 +54,33 @@ it('keeps separate copies when two users upload the same ids', async () => {
   expect((await otherUser.getBackupPage()).shotStrings).toEqual([newerUpload.shotString]);
 });
 
-it("does not delete another user's string", async () => {
+test("does not delete another user's string", async () => {
   await otherUser.deleteString(stringId).expect(204);
 
   await expectOwnerDataUnchanged();
 });
 
-it("does not apply another user's tombstone", async () => {
+test("does not apply another user's tombstone", async () => {
   await otherUser.deleteString(stringId).expect(204);
 
   await owner.putString(upload).expect(204);
   await owner.postContribution(buildContribution({ stringId })).expect(204);
 });
 
-it("does not replace another user's contribution", async () => {
+test("does not replace another user's contribution", async () => {
   const contribution = buildContribution({ stringId, velocitiesMps: buildVelocities(5) });
   await otherUser.postContribution(contribution).expect(204);
 
   await expectOwnerDataUnchanged();
 });
 
-it("does not withdraw another user's contribution", async () => {
+test("does not withdraw another user's contribution", async () => {
   await otherUser.deleteContribution(stringId).expect(204);
 
   await expectOwnerDataUnchanged();
 });
 
-it("does not delete another user's data with an account", async () => {
+test("does not delete another user's data with an account", async () => {
   await otherUser.agent.delete('/account').expect(204);
 
   await expectOwnerDataUnchanged();

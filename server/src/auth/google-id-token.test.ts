@@ -7,7 +7,7 @@ import {
   SignJWT,
   UnsecuredJWT,
 } from 'jose';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createGoogleIdTokenVerifier } from './google-id-token.js';
 
 const CLIENT_IDS = ['android.apps.googleusercontent.com', 'ios.apps.googleusercontent.com'];
@@ -30,7 +30,7 @@ function signToken(claims: JWTPayload, key = privateKey, keyId = KEY_ID): Promis
     .sign(key);
 }
 
-it.each([
+test.each([
   ['valid claims', {}],
   ['the issuer without a scheme', { iss: 'accounts.google.com' }],
   ['the second client id', { aud: CLIENT_IDS[1] }],
@@ -38,7 +38,7 @@ it.each([
   expect(await verifyGoogleIdToken(await signToken(claims))).toBe(VALID_CLAIMS.sub);
 });
 
-it.each([
+test.each([
   ['another issuer', { iss: 'https://accounts.example' }],
   ['another audience', { aud: 'other.apps.googleusercontent.com' }],
   ['a past expiry', { exp: NOW_SECONDS - 60 }],
@@ -48,21 +48,21 @@ it.each([
   expect(await verifyGoogleIdToken(await signToken(claims))).toBeNull();
 });
 
-it('rejects a token signed with another key', async () => {
+test('rejects a token signed with another key', async () => {
   const otherKeyPair = await generateKeyPair('RS256');
 
   expect(await verifyGoogleIdToken(await signToken({}, otherKeyPair.privateKey))).toBeNull();
 });
 
-it('rejects a token with an unknown key id', async () => {
+test('rejects a token with an unknown key id', async () => {
   expect(await verifyGoogleIdToken(await signToken({}, privateKey, 'unknown'))).toBeNull();
 });
 
-it('rejects an unsigned token', async () => {
+test('rejects an unsigned token', async () => {
   expect(await verifyGoogleIdToken(new UnsecuredJWT(VALID_CLAIMS).encode())).toBeNull();
 });
 
-it('reports service_unavailable when the keys cannot be loaded', async () => {
+test('reports service_unavailable when the keys cannot be loaded', async () => {
   const verifyWithoutKeys = createGoogleIdTokenVerifier(
     () => Promise.reject(new errors.JWKSTimeout()),
     CLIENT_IDS,

@@ -1,8 +1,8 @@
 import { EventEmitter, once } from 'node:events';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { startServer } from './start-server.js';
 
-it('completes a request that is in progress when the server stops', async () => {
+test('completes a request that is in progress when the server stops', async () => {
   const events = new EventEmitter();
   const server = await startServer(
     (_request, response) => events.emit('request', response),

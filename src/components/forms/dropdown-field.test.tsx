@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { renderInProviders } from '../../../test/render-in-providers';
 import { DropdownField } from './dropdown-field';
 
-it('offers each option as a separate control under VoiceOver', async () => {
+test('offers each option as a separate control under VoiceOver', async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
   const onChange = jest.fn();
   const options = [

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { renderInProviders } from '../../../test/render-in-providers';
 import { Field } from './field';
 
-it('announces its error to VoiceOver', () => {
+test('announces its error to VoiceOver', () => {
   renderInProviders(
     <Field label="Weight" errorMessage="Enter a number.">
       {null}

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInProviders } from '../../../test/render-in-providers';
 import { SearchField } from './search-field';
 
-it('shows typed text before the new value arrives', () => {
+test('shows typed text before the new value arrives', () => {
   renderInProviders(<SearchField label="Search" value="" onChange={jest.fn()} />);
 
   fireEvent.changeText(screen.getByLabelText('Search'), 'jsb');
@@ -10,7 +10,7 @@ it('shows typed text before the new value arrives', () => {
   expect(screen.getByLabelText('Search')).toHaveDisplayValue('jsb');
 });
 
-it('shows a value that the parent changes', () => {
+test('shows a value that the parent changes', () => {
   renderInProviders(<SearchField label="Search" value="jsb" onChange={jest.fn()} />);
 
   screen.rerender(<SearchField label="Search" value="" onChange={jest.fn()} />);

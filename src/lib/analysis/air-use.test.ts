@@ -16,35 +16,35 @@ function buildMeasuredString(overrides: Partial<ShotString> = {}) {
 }
 
 describe('calculateAirUse', () => {
-  it('divides the total energy by volume × pressure drop', () => {
+  test('divides the total energy by volume × pressure drop', () => {
     expect(calculateAirUse(buildMeasuredString(), 100)).toEqual({
       pressurePerShotBar: 2,
       efficiencyJoulesPerBarCm3: expect.closeTo(0.1, 9),
     });
   });
 
-  it('counts an excluded shot at the average energy', () => {
+  test('counts an excluded shot at the average energy', () => {
     const shots = buildShots([200, 20, 200, 200], [2]);
     expect(calculateAirUse(buildMeasuredString({ shots }), 100)).toEqual(
       calculateAirUse(buildMeasuredString(), 100),
     );
   });
 
-  it('gives only the pressure per shot without a reservoir volume', () => {
+  test('gives only the pressure per shot without a reservoir volume', () => {
     expect(calculateAirUse(buildMeasuredString(), null)).toEqual({
       pressurePerShotBar: 2,
       efficiencyJoulesPerBarCm3: null,
     });
   });
 
-  it('gives no efficiency when every shot is excluded', () => {
+  test('gives no efficiency when every shot is excluded', () => {
     const shots = buildShots([20], [1]);
     expect(
       calculateAirUse(buildMeasuredString({ shots }), 100)?.efficiencyJoulesPerBarCm3,
     ).toBeNull();
   });
 
-  it.each([
+  test.each([
     { startPressureBar: null },
     { endPressureBar: null },
     { endPressureBar: 200 },
@@ -56,7 +56,7 @@ describe('calculateAirUse', () => {
 });
 
 describe('convertToFootPoundsPerCubicInch', () => {
-  it('gives 1.16 for forty shots of 30 ft·lb from 250 cm³ and 1000 psi', () => {
+  test('gives 1.16 for forty shots of 30 ft·lb from 250 cm³ and 1000 psi', () => {
     const projectile = buildProjectile();
     const velocityMps = calculateVelocityMps(convertFromUnit(30, 'footPound'), projectile.weightGr);
     const shotString = buildShotString({

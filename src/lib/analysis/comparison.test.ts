@@ -17,14 +17,14 @@ function getVerdicts(first: ShotString, second: ShotString, scope: AnalysisScope
 }
 
 describe('compareShotStrings', () => {
-  it('reports overlapping intervals as not distinguishable', () => {
+  test('reports overlapping intervals as not distinguishable', () => {
     expect(getVerdicts(buildAlternatingString(2), buildAlternatingString(2.2))).toEqual([
       'notDistinguishable',
       'notDistinguishable',
     ]);
   });
 
-  it.each([
+  test.each([
     [1, 6, 'firstTighter'],
     [6, 1, 'secondTighter'],
   ])('judges spreads of %d and %d m/s as %s', (firstMps, secondMps, expected) => {
@@ -33,7 +33,7 @@ describe('compareShotStrings', () => {
     ).toEqual([expected, expected]);
   });
 
-  it('judges SD and ES separately', () => {
+  test('judges SD and ES separately', () => {
     const oneFlyer = buildAlternatingString(0, [284]);
     expect(getVerdicts(oneFlyer, buildAlternatingString(4))).toEqual([
       'firstTighter',
@@ -41,7 +41,7 @@ describe('compareShotStrings', () => {
     ]);
   });
 
-  it('gives no verdict for a string with two shots', () => {
+  test('gives no verdict for a string with two shots', () => {
     const twoShots = buildShotString({ shots: buildShots([280, 281]) });
     expect(getVerdicts(twoShots, buildAlternatingString(2))).toEqual([
       'tooFewShots',
@@ -49,7 +49,7 @@ describe('compareShotStrings', () => {
     ]);
   });
 
-  it('leaves the drop-off out in the plateau scope', () => {
+  test('leaves the drop-off out in the plateau scope', () => {
     const fullFill = buildAlternatingString(2, [270, 260, 250]);
     expect(getVerdicts(fullFill, buildAlternatingString(2.2), 'plateau')).toEqual([
       'notDistinguishable',
@@ -57,14 +57,14 @@ describe('compareShotStrings', () => {
     ]);
   });
 
-  it('gives the figures of the scope for each string', () => {
+  test('gives the figures of the scope for each string', () => {
     const { entries } = compareShotStrings([buildAlternatingString(2, [270, 260])], 'plateau');
     expect(entries).toMatchObject([
       { statistics: { shotCount: 20, meanMps: 281 }, usableShotCount: 20 },
     ]);
   });
 
-  it('lists every pair of four strings once', () => {
+  test('lists every pair of four strings once', () => {
     const { pairs } = compareShotStrings(
       [1, 2, 3, 4].map((spreadMps) => buildAlternatingString(spreadMps)),
       'whole',

@@ -17,28 +17,28 @@ function buildStringInFps(velocitiesFps: number[], excludedIndexes: number[] = [
 }
 
 describe('findEnergyLimitExceedance', () => {
-  it('reports the shots above the limit and the highest energy', () => {
+  test('reports the shots above the limit and the highest energy', () => {
     expect(findEnergyLimitExceedance(buildStringInFps([799, 805, 801]), LIMIT_JOULES)).toEqual({
       shotIndexes: [2, 3],
       maxEnergyJoules: calculateEnergyJoules(convertFromUnit(805, 'fps'), WEIGHT_GR),
     });
   });
 
-  it('reports a shot whose energy would round to the limit', () => {
+  test('reports a shot whose energy would round to the limit', () => {
     const exceedance = findEnergyLimitExceedance(buildStringInFps([800.3]), LIMIT_JOULES);
     expect(exceedance?.shotIndexes).toEqual([1]);
   });
 
-  it('accepts a shot exactly at the limit', () => {
+  test('accepts a shot exactly at the limit', () => {
     const limitJoules = calculateEnergyJoules(convertFromUnit(800, 'fps'), WEIGHT_GR);
     expect(findEnergyLimitExceedance(buildStringInFps([800]), limitJoules)).toBeNull();
   });
 
-  it('ignores an excluded shot', () => {
+  test('ignores an excluded shot', () => {
     expect(findEnergyLimitExceedance(buildStringInFps([799, 900], [2]), LIMIT_JOULES)).toBeNull();
   });
 
-  it('returns null for a gun without a limit', () => {
+  test('returns null for a gun without a limit', () => {
     expect(findEnergyLimitExceedance(buildStringInFps([900]), null)).toBeNull();
   });
 });

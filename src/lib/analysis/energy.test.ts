@@ -2,11 +2,11 @@ import { convertFromUnit, convertToUnit } from '../units/conversion';
 import { calculateEnergyJoules, calculateVelocityMps } from './energy';
 
 describe('calculateEnergyJoules', () => {
-  it('gives 20 J for one gram at 200 m/s', () => {
+  test('gives 20 J for one gram at 200 m/s', () => {
     expect(calculateEnergyJoules(200, convertFromUnit(1, 'gram'))).toBeCloseTo(20, 9);
   });
 
-  it.each([
+  test.each([
     [799, '11.96'],
     [801, '12.02'],
   ])('converts 8.44 gr at %d fps to %s ft·lb', (velocityFps, expected) => {
@@ -16,7 +16,7 @@ describe('calculateEnergyJoules', () => {
 });
 
 describe('calculateVelocityMps', () => {
-  it('inverts calculateEnergyJoules', () => {
+  test('inverts calculateEnergyJoules', () => {
     expect(calculateVelocityMps(calculateEnergyJoules(281.3, 18.13), 18.13)).toBeCloseTo(281.3, 9);
   });
 });

@@ -6,7 +6,7 @@ import { calculateExtremeSpreadInterval, calculateStandardDeviationInterval } fr
 const VELOCITIES_MPS = [280, 282, 281, 279, 283];
 
 describe('calculateStandardDeviationInterval', () => {
-  it.each(STRING_VECTORS)('matches the vector: $name', ({ includedVelocitiesMps, expected }) => {
+  test.each(STRING_VECTORS)('matches the vector: $name', ({ includedVelocitiesMps, expected }) => {
     expect(calculateStandardDeviationInterval(includedVelocitiesMps)).toEqual(
       matchApproximately(expected.standardDeviationInterval),
     );
@@ -14,30 +14,30 @@ describe('calculateStandardDeviationInterval', () => {
 });
 
 describe('calculateExtremeSpreadInterval', () => {
-  it('returns null for two shots', () => {
+  test('returns null for two shots', () => {
     expect(calculateExtremeSpreadInterval([280, 282], 'seed')).toBeNull();
   });
 
-  it('repeats its result for the same seed', () => {
+  test('repeats its result for the same seed', () => {
     expect(calculateExtremeSpreadInterval(VELOCITIES_MPS, 'seed')).toEqual(
       calculateExtremeSpreadInterval(VELOCITIES_MPS, 'seed'),
     );
   });
 
-  it('gives another result for another seed', () => {
+  test('gives another result for another seed', () => {
     expect(calculateExtremeSpreadInterval(VELOCITIES_MPS, 'first')).not.toEqual(
       calculateExtremeSpreadInterval(VELOCITIES_MPS, 'second'),
     );
   });
 
-  it('has zero width for equal velocities', () => {
+  test('has zero width for equal velocities', () => {
     expect(calculateExtremeSpreadInterval([280, 280, 280], 'seed')).toEqual({
       lowerMps: 0,
       upperMps: 0,
     });
   });
 
-  it('covers the expected ES in about 95% of simulated strings', () => {
+  test('covers the expected ES in about 95% of simulated strings', () => {
     // The control-chart constant d₂: the expected range of five standard normal variates.
     const expectedSpreadMps = 2.326;
     const trialCount = 300;

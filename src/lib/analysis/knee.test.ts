@@ -28,11 +28,11 @@ function findStepsKnee(steps: readonly StepSample[], settingOrder: SettingOrder)
 }
 
 describe('findKnee', () => {
-  it.each(SWEEP_VECTORS)('matches the vector: $name', ({ steps, settingOrder, expected }) => {
+  test.each(SWEEP_VECTORS)('matches the vector: $name', ({ steps, settingOrder, expected }) => {
     expect(findStepsKnee(steps, settingOrder)).toMatchObject(expected);
   });
 
-  it('pools steps with an equal setting', () => {
+  test('pools steps with an equal setting', () => {
     const steps = [
       ...buildSteps([250, 265, 275, 277, 279]),
       { settingValue: 4, velocitiesMps: [279, 279, 279] },
@@ -40,7 +40,7 @@ describe('findKnee', () => {
     expect(findStepsKnee(steps, 'ascending')).toMatchObject({ stepNumber: 4, meanMps: 278 });
   });
 
-  it.each([
+  test.each([
     { meansMps: [250, 265, 275, 278, 279], scatterMps: 0.5, expected: [] },
     { meansMps: [250, 265, 275, 278], scatterMps: 0.5, expected: ['lastStep'] },
     { meansMps: [250, 254, 254, 254], scatterMps: 5, expected: ['withinNoise'] },
@@ -54,7 +54,7 @@ describe('findKnee', () => {
     },
   );
 
-  it('does not mistake the rounding error of equal means for a rise', () => {
+  test('does not mistake the rounding error of equal means for a rise', () => {
     const steps = [1, 7, 3, 9, 6].map((shotCount, settingValue) => ({
       settingValue,
       velocitiesMps: Array(shotCount).fill(280.1),
@@ -62,7 +62,7 @@ describe('findKnee', () => {
     expect(findStepsKnee(steps, 'ascending')).toEqual({ status: 'notRising' });
   });
 
-  it('gives the same result for any firing order', () => {
+  test('gives the same result for any firing order', () => {
     const permutations = stepsArbitrary.chain((steps) =>
       fc.tuple(fc.constant(steps), fc.shuffledSubarray(steps, { minLength: steps.length })),
     );
@@ -76,7 +76,7 @@ describe('findKnee', () => {
     );
   });
 
-  it('gives the same result in psi as in bar', () => {
+  test('gives the same result in psi as in bar', () => {
     const convertToPsi = <Item extends { settingValue: number }>(item: Item) => ({
       ...item,
       settingValue: convertToUnit(item.settingValue, 'psi'),
@@ -92,7 +92,7 @@ describe('findKnee', () => {
     );
   });
 
-  it('finds no knee on a straight line', () => {
+  test('finds no knee on a straight line', () => {
     const settings = fc.uniqueArray(fc.integer({ min: -100, max: 100 }), { minLength: 4 });
     const slopes = fc.integer({ min: -100, max: 100 }).map((hundredths) => hundredths / 100);
     fc.assert(

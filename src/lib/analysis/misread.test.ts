@@ -2,7 +2,7 @@ import { buildShots } from '../../../test/builders';
 import { findLikelyMisreadIndexes } from './misread';
 
 describe('findLikelyMisreadIndexes', () => {
-  it.each([
+  test.each([
     { name: 'flags an isolated low shot', velocitiesMps: [280, 281, 240, 279, 280], expected: [3] },
     {
       name: 'flags an isolated high shot',
@@ -45,11 +45,11 @@ describe('findLikelyMisreadIndexes', () => {
     expect(findLikelyMisreadIndexes(buildShots(velocitiesMps))).toEqual(expected);
   });
 
-  it('does not flag a shot that is already excluded', () => {
+  test('does not flag a shot that is already excluded', () => {
     expect(findLikelyMisreadIndexes(buildShots([280, 281, 240, 279, 280], [3]))).toEqual([]);
   });
 
-  it('skips an excluded shot when it looks for neighbours', () => {
+  test('skips an excluded shot when it looks for neighbours', () => {
     expect(findLikelyMisreadIndexes(buildShots([280, 20, 240, 279, 280], [2]))).toEqual([3]);
   });
 });

@@ -16,7 +16,7 @@ const VELOCITY_ARBITRARIES = {
 };
 
 describe('findPlateauWindow', () => {
-  it.each(Object.entries(VELOCITY_ARBITRARIES))(
+  test.each(Object.entries(VELOCITY_ARBITRARIES))(
     'equals an exhaustive search for %s',
     (_, velocity) => {
       fc.assert(
@@ -28,7 +28,7 @@ describe('findPlateauWindow', () => {
     },
   );
 
-  it('equals an exhaustive search for a random walk', () => {
+  test('equals an exhaustive search for a random walk', () => {
     const changes = fc.array(createTenthsArbitrary(-3, 2), { maxLength: 50, size: 'max' });
     fc.assert(
       fc.property(changes, (changesMps) => {

@@ -3,13 +3,13 @@ import { buildShots } from '../../../test/builders';
 import { findPlateau } from './plateau';
 
 describe('findPlateau', () => {
-  it.each(STRING_VECTORS)('matches the vector: $name', ({ shots, expected }) => {
+  test.each(STRING_VECTORS)('matches the vector: $name', ({ shots, expected }) => {
     expect(findPlateau(shots)).toEqual(
       expected.plateau && expect.objectContaining(expected.plateau),
     );
   });
 
-  it('gives the median, mean and SD of the plateau alone', () => {
+  test('gives the median, mean and SD of the plateau alone', () => {
     expect(findPlateau(buildShots([250, 280, 280, 280, 281, 284, 250]))).toMatchObject(
       matchApproximately({
         medianMps: 280,
@@ -19,13 +19,13 @@ describe('findPlateau', () => {
     );
   });
 
-  it('centres the band on the median', () => {
+  test('centres the band on the median', () => {
     expect(findPlateau(buildShots([280, 280, 280, 281, 284]))?.band).toEqual(
       matchApproximately({ lowerMps: 275.8, upperMps: 284.2 }),
     );
   });
 
-  it('skips a single low shot when it looks for the drop-off', () => {
+  test('skips a single low shot when it looks for the drop-off', () => {
     const shots = buildShots([280, 281, 279, 280, 280, 260, 280, 265, 255]);
     expect(findPlateau(shots)?.dropOffIndex).toBe(8);
   });

@@ -15,7 +15,7 @@ function buildTenShotString(spreadMps: number, overrides: Partial<ShotString> = 
 }
 
 describe('rankShotStrings', () => {
-  it('orders marked, then lowest SD with ten shots, then newest', () => {
+  test('orders marked, then lowest SD with ten shots, then newest', () => {
     const marked = buildShotString({ isBest: true, createdAt: 1 });
     const tight = buildTenShotString(1, { createdAt: 2 });
     const wide = buildTenShotString(4, { createdAt: 3 });
@@ -30,13 +30,13 @@ describe('rankShotStrings', () => {
     ]);
   });
 
-  it('puts the newer of two strings with an equal SD first', () => {
+  test('puts the newer of two strings with an equal SD first', () => {
     const older = buildTenShotString(1, { createdAt: 1 });
     const newer = buildTenShotString(1, { createdAt: 2 });
     expect(rankShotStrings([older, newer])).toEqual([newer, older]);
   });
 
-  it('ranks the superseded of two marked strings as unmarked', () => {
+  test('ranks the superseded of two marked strings as unmarked', () => {
     const superseded = buildShotString({ isBest: true, updatedAt: 1 });
     const marked = buildShotString({ isBest: true, updatedAt: 2 });
     const tight = buildTenShotString(1);
@@ -45,28 +45,28 @@ describe('rankShotStrings', () => {
 });
 
 describe('findBestShotString', () => {
-  it('prefers a marked string to a tighter one', () => {
+  test('prefers a marked string to a tighter one', () => {
     const marked = buildShotString({ isBest: true });
     expect(findBestShotString([buildTenShotString(1), marked])).toBe(marked);
   });
 
-  it('prefers the most recently updated of several marked strings', () => {
+  test('prefers the most recently updated of several marked strings', () => {
     const latest = buildShotString({ isBest: true, createdAt: 1, updatedAt: 9 });
     const earlier = buildShotString({ isBest: true, createdAt: 2, updatedAt: 3 });
     expect(findBestShotString([earlier, latest])).toBe(latest);
   });
 
-  it('falls back to the lowest SD', () => {
+  test('falls back to the lowest SD', () => {
     const tight = buildTenShotString(1);
     expect(findBestShotString([buildTenShotString(4), tight])).toBe(tight);
   });
 
-  it('does not count an excluded shot towards the ten', () => {
+  test('does not count an excluded shot towards the ten', () => {
     const shots = buildShots(Array(10).fill(280), [1]);
     expect(findBestShotString([buildShotString({ shots })])).toBeNull();
   });
 
-  it('ignores a string that is still recording', () => {
+  test('ignores a string that is still recording', () => {
     expect(
       findBestShotString([buildTenShotString(1, { status: 'recording', isBest: true })]),
     ).toBeNull();
@@ -79,7 +79,7 @@ describe('rankSweeps', () => {
     return analyseSweep(sweep, buildSweepSteps(sweep, meansMps), buildGun());
   }
 
-  it('orders sweeps with a knee first, then newest', () => {
+  test('orders sweeps with a knee first, then newest', () => {
     const withKnee = buildAnalysis(1, [250, 265, 275, 278, 279]);
     const older = buildAnalysis(2, [250, 262, 274, 286]);
     const newer = buildAnalysis(3, [250]);

@@ -3,7 +3,7 @@ import { calculateExtremeSpreadInterval } from './intervals';
 import { getShotStringIntervals } from './shot-string-intervals';
 
 describe('getShotStringIntervals', () => {
-  it('seeds the ES interval with the id of the string', () => {
+  test('seeds the ES interval with the id of the string', () => {
     const shotString = buildShotString();
     const velocitiesMps = shotString.shots.map((shot) => shot.velocityMps);
     expect(getShotStringIntervals(shotString).extremeSpread).toEqual(
@@ -11,7 +11,7 @@ describe('getShotStringIntervals', () => {
     );
   });
 
-  it('returns the same object after a rename', () => {
+  test('returns the same object after a rename', () => {
     const shotString = buildShotString();
     expect(getShotStringIntervals({ ...shotString, label: 'Renamed' })).toBe(
       getShotStringIntervals(shotString),

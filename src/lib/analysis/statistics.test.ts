@@ -2,13 +2,13 @@ import { matchApproximately, STRING_VECTORS } from '../../../test/analysis-vecto
 import { calculateStatistics } from './statistics';
 
 describe('calculateStatistics', () => {
-  it.each(STRING_VECTORS)('matches the vector: $name', ({ includedVelocitiesMps, expected }) => {
+  test.each(STRING_VECTORS)('matches the vector: $name', ({ includedVelocitiesMps, expected }) => {
     expect(calculateStatistics(includedVelocitiesMps)).toEqual(
       matchApproximately(expected.statistics),
     );
   });
 
-  it('gives an SD of exactly 0 for equal velocities', () => {
+  test('gives an SD of exactly 0 for equal velocities', () => {
     expect(calculateStatistics(Array(7).fill(280.1)).standardDeviationMps).toBe(0);
   });
 });

@@ -29,7 +29,7 @@ function buildFill(velocityMps: number, usableShotCount: number, tailMps: number
 }
 
 describe('analyseSweep', () => {
-  it('lists the steps in setting order with their gains', () => {
+  test('lists the steps in setting order with their gains', () => {
     expect(analyseScenario().steps.map((step) => [step.stepNumber, step.gainMpsPerUnit])).toEqual([
       [1, null],
       [2, 15],
@@ -39,12 +39,12 @@ describe('analyseSweep', () => {
     ]);
   });
 
-  it('lists a step with no included shot but does not number it', () => {
+  test('lists a step with no included shot but does not number it', () => {
     const { steps } = analyseScenario({ steps: { 2: { shots: buildShots([20], [1]) } } });
     expect(steps.map((step) => step.stepNumber)).toEqual([1, null, 2, 3, 4]);
   });
 
-  it('pools the strings of a repeated setting into one step', () => {
+  test('pools the strings of a repeated setting into one step', () => {
     const sweep = buildSweep();
     const [earlier] = buildSweepSteps(sweep, [250]);
     const later = { ...buildSweepSteps(sweep, [254])[0]!, createdAt: earlier!.createdAt + 1 };
@@ -57,7 +57,7 @@ describe('analyseSweep', () => {
     ]);
   });
 
-  it('has neither a band nor cost rows without a knee', () => {
+  test('has neither a band nor cost rows without a knee', () => {
     expect(analyseScenario({ steps: { 5: { shots: buildShots([295]) } } })).toMatchObject({
       knee: { status: 'stillRising' },
       band: null,
@@ -65,11 +65,11 @@ describe('analyseSweep', () => {
     });
   });
 
-  it('places the band below the highest step mean', () => {
+  test('places the band below the highest step mean', () => {
     expect(analyseScenario().band?.upperMps).toBeCloseTo(279 * 0.97);
   });
 
-  it('compares each step after the knee with the step before it', () => {
+  test('compares each step after the knee with the step before it', () => {
     expect(analyseScenario().costRows).toMatchObject([
       {
         stepNumber: 5,
@@ -79,12 +79,12 @@ describe('analyseSweep', () => {
     ]);
   });
 
-  it('counts the shots lost when both strings have dropped off', () => {
+  test('counts the shots lost when both strings have dropped off', () => {
     const steps = { 4: buildFill(279, 40, [265, 260]), 5: buildFill(280, 34, [265, 260]) };
     expect(analyseScenario({ steps }).costRows[0]?.shotsLost).toBe(6);
   });
 
-  it('omits the shots lost when one plateau has no drop-off', () => {
+  test('omits the shots lost when one plateau has no drop-off', () => {
     const steps = { 4: buildFill(279, 40, [265, 260]), 5: buildFill(279, 5, []) };
     expect(analyseScenario({ steps }).costRows[0]?.shotsLost).toBeNull();
   });
@@ -96,18 +96,18 @@ describe('analyseSweep', () => {
     };
     const gun = { fillPressureBar: 250, regulatorPressureBar: 130 };
 
-    it('estimates the shots per fill and the shots lost', () => {
+    test('estimates the shots per fill and the shots lost', () => {
       expect(analyseScenario({ gun, steps }).costRows).toMatchObject([
         { estimatedShotsPerFill: 40, estimatedShotsLost: 20 },
       ]);
     });
 
-    it('prefers the regulator pressure of the sweep to that of the gun', () => {
+    test('prefers the regulator pressure of the sweep to that of the gun', () => {
       const { costRows } = analyseScenario({ gun, steps, sweep: { regulatorPressureBar: 100 } });
       expect(costRows[0]?.estimatedShotsPerFill).toBe(50);
     });
 
-    it('prefers the regulator pressure of the step to that of the sweep', () => {
+    test('prefers the regulator pressure of the step to that of the sweep', () => {
       const { costRows } = analyseScenario({
         gun,
         steps: { 5: { ...steps[5], regulatorPressureBar: 160 } },
@@ -116,12 +116,12 @@ describe('analyseSweep', () => {
       expect(costRows[0]?.estimatedShotsPerFill).toBe(30);
     });
 
-    it('takes the regulator pressure from the setting in a regulator sweep', () => {
+    test('takes the regulator pressure from the setting in a regulator sweep', () => {
       const { costRows } = analyseScenario({ gun, steps, sweep: { parameter: 'regulator' } });
       expect(costRows[0]?.estimatedShotsPerFill).toBeCloseTo((250 - 5) / 3);
     });
 
-    it.each([null, 130])('gives no estimate for a fill pressure of %s', (fillPressureBar) => {
+    test.each([null, 130])('gives no estimate for a fill pressure of %s', (fillPressureBar) => {
       const { costRows } = analyseScenario({ gun: { ...gun, fillPressureBar }, steps });
       expect(costRows[0]?.estimatedShotsPerFill).toBeNull();
     });

@@ -2,7 +2,7 @@ import { convertFromUnit } from '../units/conversion';
 import { isSameSetting, proposeNextSetting } from './sweep-settings';
 
 describe('proposeNextSetting', () => {
-  it.each([
+  test.each([
     { name: 'repeats the last increment', settingValues: [1, 3, 3.5], expected: 4 },
     { name: 'continues downwards', settingValues: [8, 6], expected: 4 },
     { name: 'leaves no floating-point residue', settingValues: [0.1, 0.2], expected: 0.3 },
@@ -17,12 +17,12 @@ describe('proposeNextSetting', () => {
 });
 
 describe('isSameSetting', () => {
-  it('equates a proposed pressure with the same pressure typed in psi', () => {
+  test('equates a proposed pressure with the same pressure typed in psi', () => {
     const proposedBar = proposeNextSetting([1500, 1600].map((psi) => convertFromUnit(psi, 'psi')));
     expect(isSameSetting(proposedBar!, convertFromUnit(1700, 'psi'))).toBe(true);
   });
 
-  it('distinguishes settings a thousandth apart', () => {
+  test('distinguishes settings a thousandth apart', () => {
     expect(isSameSetting(1, 1.001)).toBe(false);
   });
 });

@@ -12,7 +12,7 @@ function calculateBand(meansMps: number[], settingOrder: SettingOrder = 'ascendi
 }
 
 describe('calculateTuningBand', () => {
-  it('interpolates the settings that reach 95% and 97% of the highest mean', () => {
+  test('interpolates the settings that reach 95% and 97% of the highest mean', () => {
     expect(calculateBand([260, 280, 300, 298])).toEqual(
       matchApproximately({
         lowerMps: 285,
@@ -23,18 +23,18 @@ describe('calculateTuningBand', () => {
     );
   });
 
-  it('interpolates towards lower numbers in a descending sweep', () => {
+  test('interpolates towards lower numbers in a descending sweep', () => {
     expect(calculateBand([298, 300, 280, 260], 'descending').lowerSettingValue).toBeCloseTo(2.75);
   });
 
-  it('does not extrapolate below the first step', () => {
+  test('does not extrapolate below the first step', () => {
     expect(calculateBand([288, 298, 300, 300])).toMatchObject({
       lowerSettingValue: null,
       upperSettingValue: expect.closeTo(1.3),
     });
   });
 
-  it('gives the first setting when its mean is exactly on the limit', () => {
+  test('gives the first setting when its mean is exactly on the limit', () => {
     expect(calculateBand([285, 298, 300, 300]).lowerSettingValue).toBe(1);
   });
 });

@@ -20,15 +20,15 @@ const calibreSchema = z.literal(NOMINAL_CALIBRES.map(({ calibreMm }) => calibreM
 const ids = [...CATALOGUE_MODELS, ...CATALOGUE_PROJECTILES].map(({ id }) => id);
 
 describe('catalogue', () => {
-  it('holds 156 models and 331 projectiles', () => {
+  test('holds 156 models and 331 projectiles', () => {
     expect([CATALOGUE_MODELS.length, CATALOGUE_PROJECTILES.length]).toEqual([156, 331]);
   });
 
-  it('gives every row a unique id', () => {
+  test('gives every row a unique id', () => {
     expect(new Set(ids).size).toBe(ids.length);
   });
 
-  it('holds only valid models', () => {
+  test('holds only valid models', () => {
     const schema = z
       .strictObject({
         id: idSchema,
@@ -40,7 +40,7 @@ describe('catalogue', () => {
     expect(CATALOGUE_MODELS.filter((row) => !schema.safeParse(row).success)).toEqual([]);
   });
 
-  it('holds only valid projectiles', () => {
+  test('holds only valid projectiles', () => {
     const schema = z
       .strictObject({
         ...projectileSchema.shape,
@@ -57,21 +57,21 @@ describe('catalogue', () => {
     expect(CATALOGUE_PROJECTILES.filter((row) => !schema.safeParse(row).success)).toEqual([]);
   });
 
-  it('records a source for every row', () => {
+  test('records a source for every row', () => {
     expect(provenance.filter((row) => row.source).map(({ id }) => id)).toEqual(ids);
   });
 
-  it('records a source for every ballistic coefficient', () => {
+  test('records a source for every ballistic coefficient', () => {
     const sourcedRows = provenance.filter((row) => row.ballisticCoefficientSource);
     const rowsWithValue = CATALOGUE_PROJECTILES.filter((row) => row.ballisticCoefficient);
     expect(sourcedRows.map(({ id }) => id)).toEqual(rowsWithValue.map(({ id }) => id));
   });
 
-  it('finds a model by id', () => {
+  test('finds a model by id', () => {
     expect(findCatalogueModel('agt-uragan')?.model).toBe('Uragan');
   });
 
-  it('finds a projectile by id', () => {
+  test('finds a projectile by id', () => {
     expect(findCatalogueProjectile('jsb-exact-jumbo-heavy-5p5mm-18p13gr')?.weightGr).toBe(18.13);
   });
 });

@@ -16,7 +16,7 @@ function listRecentIds(overrides: Partial<PickerOptions>) {
 }
 
 describe('listPickerEntries', () => {
-  it('orders the sections as recent, own, catalogue', () => {
+  test('orders the sections as recent, own, catalogue', () => {
     const entries = listEntries({
       userProjectiles: [buildUserProjectile()],
       recentProjectileIds: [ids[9]!],
@@ -28,20 +28,20 @@ describe('listPickerEntries', () => {
     ]);
   });
 
-  it('lists a repeatedly used projectile once', () => {
+  test('lists a repeatedly used projectile once', () => {
     expect(listEntries({ recentProjectileIds: [ids[9]!, ids[9]!] })).toHaveLength(ids.length);
   });
 
-  it('keeps the five most recent projectiles in order of use', () => {
+  test('keeps the five most recent projectiles in order of use', () => {
     const recentProjectileIds = ids.slice(0, 8).reverse();
     expect(listRecentIds({ recentProjectileIds })).toEqual(recentProjectileIds.slice(0, 5));
   });
 
-  it('omits a recent projectile of another calibre', () => {
+  test('omits a recent projectile of another calibre', () => {
     expect(listRecentIds({ calibreMm: 4.5, recentProjectileIds: [ids[0]!] })).toEqual([]);
   });
 
-  it('omits a recent projectile that was deleted', () => {
+  test('omits a recent projectile that was deleted', () => {
     const own = buildUserProjectile({ deletedAt: TEST_TIME_MS });
     expect(listRecentIds({ userProjectiles: [own], recentProjectileIds: [own.id] })).toEqual([]);
   });

@@ -17,7 +17,7 @@ function findModelTitles(query: string) {
 }
 
 describe('searchProjectiles', () => {
-  it.each([
+  test.each([
     'jsb 18.13',
     '18,13 JSB',
     'jsb 18.13gr',
@@ -31,11 +31,11 @@ describe('searchProjectiles', () => {
     expect(findProjectileTitles(query)).toEqual(['JSB Exact Jumbo Heavy 18.13']);
   });
 
-  it('finds every projectile of a weight typed with a decimal comma', () => {
+  test('finds every projectile of a weight typed with a decimal comma', () => {
     expect(findProjectiles('18,13').map(({ maker }) => maker)).toEqual(['Air Arms', 'H&N', 'JSB']);
   });
 
-  it.each(['h&n ftt', 'hn ftt', 'H & N FTT', 'ftt h n'])('matches initials in "%s"', (query) => {
+  test.each(['h&n ftt', 'hn ftt', 'H & N FTT', 'ftt h n'])('matches initials in "%s"', (query) => {
     expect([...new Set(findProjectiles(query).map(({ name }) => name))]).toEqual([
       'Field Target Trophy',
       'Field Target Trophy Green',
@@ -43,7 +43,7 @@ describe('searchProjectiles', () => {
     ]);
   });
 
-  it.each(['.22 slug', '0.22 slugs', 'slug 5.5mm', '5,52 mm slug', '22 cal slug', '.217 slug'])(
+  test.each(['.22 slug', '0.22 slugs', 'slug 5.5mm', '5,52 mm slug', '22 cal slug', '.217 slug'])(
     'finds exactly the 5.5 mm slugs for "%s"',
     (query) => {
       const slugs = CATALOGUE_PROJECTILES.filter(
@@ -53,25 +53,25 @@ describe('searchProjectiles', () => {
     },
   );
 
-  it('reads a number before "gr" as a weight, not a calibre', () => {
+  test('reads a number before "gr" as a weight, not a calibre', () => {
     expect(findProjectiles('25 gr').filter(({ weightGr }) => weightGr > 26)).toEqual([]);
   });
 
-  it('matches a rounded weight', () => {
+  test('matches a rounded weight', () => {
     expect(findProjectileTitles('polymag 16 gr')).toContain('Predator Polymag 15.89');
   });
 
-  it('ranks a whole name above longer names', () => {
+  test('ranks a whole name above longer names', () => {
     expect(findProjectiles('hp slug h&n')[0]?.name).toBe('Slug HP');
   });
 
-  it('returns results after every keystroke of a matching query', () => {
+  test('returns results after every keystroke of a matching query', () => {
     const query = 'h&n ftt 5,5 mm 14.66 grains';
     const prefixes = [...query].map((_, offset) => query.slice(0, offset + 1));
     expect(prefixes.filter((prefix) => findProjectiles(prefix).length === 0)).toEqual([]);
   });
 
-  it('finds every projectile by its maker, name, calibre and weight', () => {
+  test('finds every projectile by its maker, name, calibre and weight', () => {
     const missing = CATALOGUE_PROJECTILES.filter(
       (row) =>
         !findProjectiles(`${row.maker} ${row.name} ${row.calibreMm} ${row.weightGr}`).includes(row),
@@ -79,31 +79,31 @@ describe('searchProjectiles', () => {
     expect(missing).toEqual([]);
   });
 
-  it('returns nothing when one word does not match', () => {
+  test('returns nothing when one word does not match', () => {
     expect(findProjectiles('jsb xyzzy')).toEqual([]);
   });
 
-  it('lists user projectiles before the catalogue for an empty query', () => {
+  test('lists user projectiles before the catalogue for an empty query', () => {
     const own = buildUserProjectile();
     expect(findProjectiles(' ', [own])).toEqual([own, ...CATALOGUE_PROJECTILES]);
   });
 
-  it('ignores accents in the name of a user projectile', () => {
+  test('ignores accents in the name of a user projectile', () => {
     const own = buildUserProjectile({ name: 'Śrut ołowiany' });
     expect(findProjectiles('srut olowiany', [own])).toEqual([own]);
   });
 
-  it('omits a deleted user projectile', () => {
+  test('omits a deleted user projectile', () => {
     expect(findProjectiles('cast', [buildUserProjectile({ deletedAt: TEST_TIME_MS })])).toEqual([]);
   });
 
-  it('keeps a head size under the filter of its nominal calibre', () => {
+  test('keeps a head size under the filter of its nominal calibre', () => {
     const own = buildUserProjectile({ calibreMm: 5.52 });
     const results = searchProjectiles({ query: '', calibreMm: 5.5, userProjectiles: [own] });
     expect([...new Set(results.map(({ calibreMm }) => calibreMm))]).toEqual([5.52, 5.5]);
   });
 
-  it('accepts any text', () => {
+  test('accepts any text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary' }), (query) => {
         expect(() => findProjectiles(query)).not.toThrow();
@@ -114,7 +114,7 @@ describe('searchProjectiles', () => {
 });
 
 describe('searchModels', () => {
-  it.each([
+  test.each([
     ['anschutz', 'Anschütz 8002 S2'],
     ['ANSCHÜTZ 9015', 'Anschütz 9015'],
     ['hw 100', 'Weihrauch HW100'],
@@ -129,12 +129,12 @@ describe('searchModels', () => {
     expect(findModelTitles(query)[0]).toBe(expectedTitle);
   });
 
-  it('finds every model by its maker and name', () => {
+  test('finds every model by its maker and name', () => {
     const titles = CATALOGUE_MODELS.map(({ maker, model }) => `${maker} ${model}`);
     expect(titles.filter((title) => !findModelTitles(title).includes(title))).toEqual([]);
   });
 
-  it('keeps only the models offered in the filtered calibre', () => {
+  test('keeps only the models offered in the filtered calibre', () => {
     expect(searchModels({ query: '', calibreMm: 9 })).toEqual(
       CATALOGUE_MODELS.filter(({ calibresMm }) => calibresMm.includes(9)),
     );

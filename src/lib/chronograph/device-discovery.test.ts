@@ -25,7 +25,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('createDeviceDiscovery', () => {
-  it('keeps the order of discovery when signal strengths change', () => {
+  test('keeps the order of discovery when signal strengths change', () => {
     const { discovery, advertise } = startDiscovery();
     advertise(FIRST_DEVICE);
     advertise(SECOND_DEVICE);
@@ -36,7 +36,7 @@ describe('createDeviceDiscovery', () => {
     expect(discovery.getDevices()).toEqual([{ ...FIRST_DEVICE, rssiDbm: -95 }, SECOND_DEVICE]);
   });
 
-  it('reports many signal strength changes as one change per second', () => {
+  test('reports many signal strength changes as one change per second', () => {
     const { onDevicesChange, advertise } = startDiscovery();
     advertise(FIRST_DEVICE);
     onDevicesChange.mockClear();
@@ -47,7 +47,7 @@ describe('createDeviceDiscovery', () => {
     expect(onDevicesChange).toHaveBeenCalledTimes(1);
   });
 
-  it('removes a device that stops advertising', () => {
+  test('removes a device that stops advertising', () => {
     const { discovery, advertise } = startDiscovery();
     advertise(FIRST_DEVICE);
 

@@ -11,21 +11,21 @@ function createTrackerAfterThreeShots() {
 }
 
 describe('createSequenceTracker', () => {
-  it('reports no missed shots before the first reading', () => {
+  test('reports no missed shots before the first reading', () => {
     expect(createSequenceTracker().trackReading(buildReading(40, 0))).toEqual({
       status: 'new',
       missedShotCount: 0,
     });
   });
 
-  it.each([
+  test.each([
     ['the last number at a later time', buildReading(3, 9000)],
     ['an earlier reading', buildReading(2, 2000)],
   ])('treats %s as a repeat', (_name, reading) => {
     expect(createTrackerAfterThreeShots().trackReading(reading)).toEqual({ status: 'repeated' });
   });
 
-  it('accepts every shot after the counter restarts within a connection', () => {
+  test('accepts every shot after the counter restarts within a connection', () => {
     const tracker = createTrackerAfterThreeShots();
 
     const results = [1, 2, 3].map((number) => tracker.trackReading(buildReading(number, 9000)));
@@ -33,14 +33,14 @@ describe('createSequenceTracker', () => {
     expect(results).toEqual(Array(3).fill({ status: 'new', missedShotCount: 0 }));
   });
 
-  it('accepts the last number again on a new connection', () => {
+  test('accepts the last number again on a new connection', () => {
     const tracker = createTrackerAfterThreeShots();
     tracker.startConnection();
 
     expect(tracker.trackReading(buildReading(3, 9000)).status).toBe('new');
   });
 
-  it('counts the shots fired between two connections as missed', () => {
+  test('counts the shots fired between two connections as missed', () => {
     const tracker = createTrackerAfterThreeShots();
     tracker.startConnection();
 

@@ -2,7 +2,7 @@ import { buildShots, buildShotString } from '../../../test/builders';
 import { getBallisticsData } from './ballistics-data';
 
 describe('getBallisticsData', () => {
-  it('ignores excluded shots', () => {
+  test('ignores excluded shots', () => {
     const shotString = buildShotString({ shots: buildShots([280, 282, 281, 279, 283], [5]) });
     expect(getBallisticsData(shotString, 'whole')).toMatchObject({
       shotCount: 4,
@@ -10,7 +10,7 @@ describe('getBallisticsData', () => {
     });
   });
 
-  it('ignores the shots after the drop-off in the plateau scope', () => {
+  test('ignores the shots after the drop-off in the plateau scope', () => {
     const shotString = buildShotString({ shots: buildShots([280, 282, 281, 279, 283, 260, 250]) });
     expect(getBallisticsData(shotString, 'plateau')).toMatchObject({
       shotCount: 5,
@@ -18,7 +18,7 @@ describe('getBallisticsData', () => {
     });
   });
 
-  it('returns null for the plateau of a string without one', () => {
+  test('returns null for the plateau of a string without one', () => {
     expect(getBallisticsData(buildShotString({ shots: buildShots([280]) }), 'plateau')).toBeNull();
   });
 });

@@ -10,7 +10,7 @@ function formatFigures(units: Units) {
 }
 
 describe('listBallisticsFigures', () => {
-  it.each([
+  test.each([
     ['metric', ['281.0 m/s', '1.58 m/s', '4.0 m/s', '1.175 g', '5.50 mm', null]],
     ['us', ['921.9 fps', '5.19 fps', '13.1 fps', '18.13 gr', '0.220 in', null]],
   ] as const)('converts the figures to %s units', (preset, expectedFigures) => {

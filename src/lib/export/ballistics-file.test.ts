@@ -3,7 +3,7 @@ import { getBallisticsData } from './ballistics-data';
 import { createBallisticsFile } from './ballistics-file';
 
 describe('createBallisticsFile', () => {
-  it('writes the version 1 format', () => {
+  test('writes the version 1 format', () => {
     const projectile = buildProjectile({ ballisticCoefficient: { value: 0.03, dragModel: 'GA' } });
     const shotString = buildShotString({ projectile });
     const data = getBallisticsData(shotString, 'whole')!;

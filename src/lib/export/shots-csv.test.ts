@@ -17,12 +17,12 @@ function exportRows(overrides: Partial<ShotString>, units?: Units) {
 }
 
 describe('createShotsCsv', () => {
-  it('flags an excluded shot', () => {
+  test('flags an excluded shot', () => {
     const rows = exportRows({ shots: buildShots([280, 250], [2]) });
     expect(rows.map(({ excluded }) => excluded)).toEqual(['no', 'yes']);
   });
 
-  it("writes every quantity in the user's unit", () => {
+  test("writes every quantity in the user's unit", () => {
     expect(exportRows({ regulatorPressureBar: 100 }, UNIT_PRESETS.us)[0]).toMatchObject({
       velocity_fps: '918.6352',
       energy_ftlb: expect.stringMatching(/^33\.96/),
@@ -31,7 +31,7 @@ describe('createShotsCsv', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['=1+1', "'=1+1"],
     ['+1', "'+1"],
     ['-1+1', "'-1+1"],
@@ -43,7 +43,7 @@ describe('createShotsCsv', () => {
     expect(exportRows({ label })[0]?.label).toBe(expectedCell);
   });
 
-  it('round-trips through the importer for any shots, label and units', () => {
+  test('round-trips through the importer for any shots, label and units', () => {
     const shot = fc.record({
       velocityMps: fc.integer({ min: 1, max: 3_000_000 }).map((value) => value / 1000),
       excluded: fc.boolean(),

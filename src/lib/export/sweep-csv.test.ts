@@ -19,7 +19,7 @@ function parseRows(content: string) {
 }
 
 describe('createSweepCsv', () => {
-  it("writes each shot beside its step's statistics", () => {
+  test("writes each shot beside its step's statistics", () => {
     expect(parseRows(exportCsv())[3]).toMatchObject({
       step: '2',
       setting: '2',
@@ -32,17 +32,17 @@ describe('createSweepCsv', () => {
     });
   });
 
-  it('flags only the shots of the knee step', () => {
+  test('flags only the shots of the knee step', () => {
     const kneeRows = parseRows(exportCsv()).filter(({ knee }) => knee === 'yes');
     expect(kneeRows.map(({ step }) => step)).toEqual(['4', '4', '4']);
   });
 
-  it("writes a regulator setting in the user's pressure unit", () => {
+  test("writes a regulator setting in the user's pressure unit", () => {
     const [row] = parseRows(exportCsv({ parameter: 'regulator' }, UNIT_PRESETS.us));
     expect(row?.setting_psi).toBe('14.5038');
   });
 
-  it('imports as one string for each step', () => {
+  test('imports as one string for each step', () => {
     expect(parseShotFile(exportCsv())).toMatchObject({
       shotStrings: MEANS_MPS.map((meanMps) => ({
         velocityUnit: 'mps',

@@ -7,7 +7,7 @@ import { applyCatalogueModel, createGunDraft, getGunFormValues } from './gun-for
 const formatters = createFormatters('de', UNIT_PRESETS.metric);
 
 describe('createGunDraft', () => {
-  it('leaves the calibre open for a model that is made in several', () => {
+  test('leaves the calibre open for a model that is made in several', () => {
     expect(createGunDraft({ catalogueModelId: 'fx-impact-m3' })).toMatchObject({
       catalogueModelId: 'fx-impact-m3',
       name: 'FX Impact M3',
@@ -15,7 +15,7 @@ describe('createGunDraft', () => {
     });
   });
 
-  it('takes a typed name without a model', () => {
+  test('takes a typed name without a model', () => {
     expect(createGunDraft({ name: 'Workshop special' })).toMatchObject({
       catalogueModelId: null,
       name: 'Workshop special',
@@ -29,15 +29,15 @@ describe('applyCatalogueModel', () => {
     return applyCatalogueModel(formatters, values, findCatalogueModel(modelId)!).calibreMm;
   }
 
-  it('keeps a calibre in which the model is made', () => {
+  test('keeps a calibre in which the model is made', () => {
     expect(getCalibreText(5.5, 'air-arms-s510-xs')).toBe('5,5');
   });
 
-  it('clears a calibre in which the model is not made', () => {
+  test('clears a calibre in which the model is not made', () => {
     expect(getCalibreText(9, 'air-arms-s510-xs')).toBe('');
   });
 
-  it('selects the only calibre of a model', () => {
+  test('selects the only calibre of a model', () => {
     expect(getCalibreText(9, 'air-arms-ftp-900')).toBe('4,5');
   });
 });

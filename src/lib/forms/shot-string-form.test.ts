@@ -7,7 +7,7 @@ const gun = buildGun({ regulatorPressureBar: 125, fillPressureBar: 250 });
 const lastSetup = buildShotString({ regulatorPressureBar: 110, startPressureBar: 200 });
 
 describe('createSetupDraft', () => {
-  it('takes the pressures of the gun for its first string', () => {
+  test('takes the pressures of the gun for its first string', () => {
     expect(createSetupDraft(gun)).toEqual({
       projectile: null,
       hammerSetting: null,
@@ -16,14 +16,14 @@ describe('createSetupDraft', () => {
     });
   });
 
-  it('prefers the last set-up to the gun', () => {
+  test('prefers the last set-up to the gun', () => {
     expect(createSetupDraft(gun, lastSetup)).toMatchObject({
       regulatorPressureBar: 110,
       startPressureBar: 200,
     });
   });
 
-  it('prefers the prefill to the last set-up', () => {
+  test('prefers the prefill to the last set-up', () => {
     const prefill = {
       projectile: buildProjectile({ name: 'Hades' }),
       hammerSetting: '4',
@@ -42,11 +42,11 @@ describe('the set-up form in German', () => {
   const draft = buildShotString({ hammerSetting: '3.25' });
   const values = getSetupFormValues(formatters, draft);
 
-  it('shows a numeric hammer setting with a decimal comma', () => {
+  test('shows a numeric hammer setting with a decimal comma', () => {
     expect(values.hammerSetting).toBe('3,25');
   });
 
-  it('keeps the stored text of an unedited hammer setting', () => {
+  test('keeps the stored text of an unedited hammer setting', () => {
     const schema = createSetupFormSchema(localization, draft);
     expect(schema.parse(values).hammerSetting).toBe('3.25');
   });

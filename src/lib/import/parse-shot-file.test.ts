@@ -23,7 +23,7 @@ function buildTable(shotCount: number): string {
 }
 
 describe('parseShotFile', () => {
-  it('returns the unit and the shots of a table', () => {
+  test('returns the unit and the shots of a table', () => {
     expect(parseShotFile('Shot,Velocity (m/s)\n1,280.5\n2,0')).toEqual({
       status: 'parsed',
       shotStrings: [
@@ -39,7 +39,7 @@ describe('parseShotFile', () => {
   });
 
   // The fixtures are synthetic: they imitate each layout with airgun velocities.
-  it.each([
+  test.each([
     ['garmin-android-de.csv', 'mps: 280.5 282 279.3'],
     ['garmin-ios-en.csv', 'fps: 921.4 [870] 920.2'],
     ['labradar-report.csv', 'mps: 281 [0] 279'],
@@ -56,7 +56,7 @@ describe('parseShotFile', () => {
     expect(summariseFile(readFileSync(filePath, 'utf8'))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['semicolons and decimal commas', 'Shot;Velocity (m/s)\n1;280,5\n2;281'],
     ['tabs', 'Shot\tVelocity (m/s)\n1\t280.5\n2\t281'],
     ['a Markdown table', '| Shot | m/s |\n|---|---|\n| 1 | 280.5 |\n| 2 | 281 |'],
@@ -96,26 +96,26 @@ describe('parseShotFile', () => {
     expect(summariseFile(text)).toBe('mps: 280.5 281');
   });
 
-  it.each(['"1,050.5"', '"1.050,5"', '"1 050,5"', '"1\u202f050,5"', "1'050.5", '1.0505E+03'])(
+  test.each(['"1,050.5"', '"1.050,5"', '"1 050,5"', '"1\u202f050,5"', "1'050.5", '1.0505E+03'])(
     'reads the cell %s as 1050.5',
     (cell) => {
       expect(summariseFile(`Shot,FPS\n1,${cell}`)).toBe('fps: 1050.5');
     },
   );
 
-  it('starts a new string where the shot numbers restart', () => {
+  test('starts a new string where the shot numbers restart', () => {
     expect(summariseFile('#,fps\n1,900\n2,901\n1,800')).toBe('fps: 900 901 | fps: 800');
   });
 
-  it('keeps a shot that the chronograph failed to read as an excluded 0', () => {
+  test('keeps a shot that the chronograph failed to read as an excluded 0', () => {
     expect(summariseFile('#,fps\n1,900\n2,Error\n3,901')).toBe('fps: 900 [0] 901');
   });
 
-  it('takes no unit from a title', () => {
+  test('takes no unit from a title', () => {
     expect(summariseFile('900 fps tune\nShot,Velocity\n1,280')).toBe('null: 280');
   });
 
-  it.each([
+  test.each([
     ['280, 282, 281', 'null: 280 282 281'],
     ['280,282,281,', 'null: 280 282 281'],
     ['280.5,281.2', 'null: 280.5 281.2'],
@@ -155,7 +155,7 @@ describe('parseShotFile', () => {
     expect(summariseFile(text)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['noVelocities', ''],
     ['noVelocities', 'Shot,Velocity (fps)\n'],
     ['noVelocities', 'Lovely day at the range'],
@@ -192,11 +192,11 @@ describe('parseShotFile', () => {
     expect(parseShotFile(text)).toEqual({ status: 'rejected', errorCode });
   });
 
-  it('accepts a string of 1,000 shots', () => {
+  test('accepts a string of 1,000 shots', () => {
     expect(parseShotFile(buildTable(1000)).status).toBe('parsed');
   });
 
-  it.each([
+  test.each([
     ['a table', buildTable(1001)],
     ['a column', '280\n'.repeat(1001)],
     ['the start of a long file', buildTable(6000)],
@@ -205,7 +205,7 @@ describe('parseShotFile', () => {
     expect(summariseFile(text)).toBe('tooManyShots');
   });
 
-  it.each([
+  test.each([
     ['rows below a table', `${buildTable(2)}\n${'note\n'.repeat(4001)}`],
     ['cells below a table', `${buildTable(2)}\n${'note,'.repeat(4001)}`],
     ['lines below a list', `280\n281\n${'note\n'.repeat(4001)}`],
@@ -213,20 +213,20 @@ describe('parseShotFile', () => {
     expect(summariseFile(text)).toBe('unreadableRow');
   });
 
-  it('rejects more than 1,000 strings', () => {
+  test('rejects more than 1,000 strings', () => {
     expect(summariseFile(`Shot,Velocity\n${'1,280\n'.repeat(1001)}`)).toBe('unreadableRow');
   });
 
-  it('reads every string of a file that is longer than a trial', () => {
+  test('reads every string of a file that is longer than a trial', () => {
     const result = parseShotFile(`${buildTable(1000)}\n`.repeat(6));
     expect(result).toMatchObject({ shotStrings: { length: 6 } });
   });
 
-  it('rejects text above the size limit', () => {
+  test('rejects text above the size limit', () => {
     expect(summariseFile('280'.padEnd(MAX_SHOT_FILE_BYTES + 1))).toBe('fileTooLarge');
   });
 
-  it('never throws, and returns only finite velocities', () => {
+  test('never throws, and returns only finite velocities', () => {
     const fragment = fc.oneof(
       fc.constantFrom('Shot', 'V0', 'fps', 'm/s', 'Excluded', 'Average', '280', '1', '0', 'e99'),
       fc.constantFrom(',', ';', '\t', '\n', '\r\n', '"', '.', ' ', '  ', '-', '\0', 'Shot,fps\n1,'),

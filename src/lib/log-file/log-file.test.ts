@@ -35,7 +35,7 @@ async function serialiseLog(log: Log): Promise<string> {
 }
 
 describe('log file', () => {
-  it('round-trips every kind of record', async () => {
+  test('round-trips every kind of record', async () => {
     const sweep = buildSweep({ label: '"Kevät"\n🎯' });
     const log = buildLog({
       userProjectiles: [buildUserProjectile({ deletedAt: TEST_TIME_MS })],
@@ -45,42 +45,42 @@ describe('log file', () => {
     expect(await parseLogFile(await serialiseLog(log))).toEqual({ status: 'parsed', log });
   });
 
-  it('round-trips 1,000 strings', async () => {
+  test('round-trips 1,000 strings', async () => {
     const log = buildLargeLog(1000);
     expect(await parseLogFile(await serialiseLog(log))).toEqual({ status: 'parsed', log });
   });
 
-  it('round-trips an empty log', async () => {
+  test('round-trips an empty log', async () => {
     const log = buildLog({ guns: [] });
     expect(await parseLogFile(await serialiseLog(log))).toEqual({ status: 'parsed', log });
   });
 
-  it('omits Bluetooth device ids', async () => {
+  test('omits Bluetooth device ids', async () => {
     const shots = buildShots([280]).map((shot) => ({ ...shot, deviceId: 'AA:BB:CC' }));
     const log = buildLog({ shotStrings: [buildShotString({ shots })] });
     expect(await serialiseLog(log)).not.toContain('AA:BB:CC');
   });
 
-  it('reports progress after each batch of an export', async () => {
+  test('reports progress after each batch of an export', async () => {
     const onProgress = jest.fn();
     await createLogFile(buildLargeLog(49), TEST_TIME_MS, onProgress);
     expect(onProgress.mock.calls).toEqual([[0.02], [0.52], [1]]);
   });
 
-  it('reports progress after each batch of an import', async () => {
+  test('reports progress after each batch of an import', async () => {
     const onProgress = jest.fn();
     await parseLogFile(await serialiseLog(buildLargeLog(49)), onProgress);
     expect(onProgress.mock.calls).toEqual([[0.02], [0.52], [1]]);
   });
 
-  it('lets a timer run before an import ends', async () => {
+  test('lets a timer run before an import ends', async () => {
     const onTimeout = jest.fn();
     setTimeout(onTimeout, 0);
     await parseLogFile(VERSION_1_TEXT);
     expect(onTimeout).toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['as written', VERSION_1_TEXT],
     ['with a byte order mark', `\ufeff${VERSION_1_TEXT}`],
   ])('reads a version 1 file %s', async (_, text) => {
@@ -88,7 +88,7 @@ describe('log file', () => {
     expect(await parseLogFile(text)).toMatchObject({ status: 'parsed', log });
   });
 
-  it.each([
+  test.each([
     ['notLogFile', 'a CSV file', 'shot,velocity_mps\n1,280'],
     ['notLogFile', 'a ballistics file', '{"format":"kneepoint-ballistics","version":1}'],
     ['newerVersion', 'an unknown layout', '{"format":"kneepoint-log","version":2,"records":{}}'],
@@ -99,7 +99,7 @@ describe('log file', () => {
     expect(await parseLogFile(text)).toEqual({ status: 'rejected', errorCode });
   });
 
-  it.each<[string, Partial<Log>]>([
+  test.each<[string, Partial<Log>]>([
     ['a negative velocity', { shotStrings: [buildShotString({ shots: buildShots([-1]) })] }],
     ['a duplicate id', { guns: [buildGun(), buildGun()] }],
     ['a string without its gun', { shotStrings: [buildShotString({ gunId: randomUUID() })] }],

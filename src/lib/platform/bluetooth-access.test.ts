@@ -20,7 +20,7 @@ function mockAndroid(apiLevel: number, results: Record<string, string> = {}) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('createBluetoothAccess', () => {
-  it.each([
+  test.each([
     [31, [SCAN, CONNECT]],
     [30, ['android.permission.ACCESS_FINE_LOCATION']],
   ])('requests the permissions of Android API level %i', async (apiLevel, expected) => {
@@ -31,7 +31,7 @@ describe('createBluetoothAccess', () => {
     expect(requestMultiple).toHaveBeenCalledWith(expected);
   });
 
-  it.each([
+  test.each([
     ['granted', true],
     ['never_ask_again', false],
   ])('maps the Android result %s to %s', async (result, expected) => {
@@ -40,11 +40,11 @@ describe('createBluetoothAccess', () => {
     expect(await createBluetoothAccess().requestPermission()).toBe(expected);
   });
 
-  it('leaves the prompt to the Bluetooth manager on iOS', async () => {
+  test('leaves the prompt to the Bluetooth manager on iOS', async () => {
     expect(await createBluetoothAccess().requestPermission()).toBe(true);
   });
 
-  it('opens the Bluetooth settings on Android', async () => {
+  test('opens the Bluetooth settings on Android', async () => {
     mockAndroid(31);
 
     await createBluetoothAccess().openBluetoothSettings();
@@ -52,7 +52,7 @@ describe('createBluetoothAccess', () => {
     expect(startActivityAsync).toHaveBeenCalledWith('android.settings.BLUETOOTH_SETTINGS');
   });
 
-  it('opens the app settings in place of the Bluetooth settings on iOS', async () => {
+  test('opens the app settings in place of the Bluetooth settings on iOS', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 
     await createBluetoothAccess().openBluetoothSettings();

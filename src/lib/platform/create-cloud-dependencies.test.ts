@@ -10,15 +10,15 @@ const config: CloudConfig = {
   redirectScheme: 'app.kneepoint',
 };
 
-it('uses the configured server address', () => {
+test('uses the configured server address', () => {
   expect(createCloudDependencies(config)?.apiBaseUrl).toBe('https://api.example.com');
 });
 
-it('returns null with an empty server address', () => {
+test('returns null with an empty server address', () => {
   expect(createCloudDependencies({ ...config, apiBaseUrl: '' })).toBeNull();
 });
 
-it('returns null on iOS with only an Android client id', () => {
+test('returns null on iOS with only an Android client id', () => {
   const googleClientIds = { android: 'android-client', ios: undefined };
 
   expect(createCloudDependencies({ ...config, googleClientIds })).toBeNull();

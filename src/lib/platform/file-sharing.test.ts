@@ -12,7 +12,7 @@ beforeEach(() => {
   jest.mocked(shareAsync).mockResolvedValue();
 });
 
-it('shares the new content when a file of the same name was shared before', async () => {
+test('shares the new content when a file of the same name was shared before', async () => {
   await fileSharing.shareFile({ ...file, content: 'an earlier, longer export' });
   await fileSharing.shareFile(file);
 
@@ -20,13 +20,13 @@ it('shares the new content when a file of the same name was shared before', asyn
   expect(await new File(uri).text()).toBe('1,280');
 });
 
-it('reports a phone without a share sheet', async () => {
+test('reports a phone without a share sheet', async () => {
   jest.mocked(isAvailableAsync).mockResolvedValue(false);
 
   expect(await fileSharing.shareFile(file)).toBe('sharingUnavailable');
 });
 
-it('reports a failed write', async () => {
+test('reports a failed write', async () => {
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('No space left on device');
   });
@@ -34,7 +34,7 @@ it('reports a failed write', async () => {
   expect(await fileSharing.shareFile(file)).toBe('writeFailed');
 });
 
-it('reports a failed share sheet', async () => {
+test('reports a failed share sheet', async () => {
   jest.mocked(shareAsync).mockRejectedValue(new Error('No activity'));
 
   expect(await fileSharing.shareFile(file)).toBe('sharingFailed');

@@ -34,14 +34,14 @@ function mockTokenResponse(body: object) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('exchanges the authorization code for an ID token', async () => {
+test('exchanges the authorization code for an ID token', async () => {
   mockRedirect('code=abc');
   mockTokenResponse({ access_token: 'access', id_token: 'identity' });
 
   expect(await googleSignIn.requestIdToken()).toEqual({ status: 'signedIn', idToken: 'identity' });
 });
 
-it('sends the PKCE verifier with the code', async () => {
+test('sends the PKCE verifier with the code', async () => {
   mockRedirect('code=abc');
   const fetchMock = mockTokenResponse({ access_token: 'access', id_token: 'identity' });
 
@@ -50,19 +50,19 @@ it('sends the PKCE verifier with the code', async () => {
   expect(fetchMock.mock.lastCall?.[1]?.body).toMatch(/code_verifier=\w{43,}/);
 });
 
-it('reports a closed browser as cancelled', async () => {
+test('reports a closed browser as cancelled', async () => {
   jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: WebBrowserResultType.CANCEL });
 
   expect(await googleSignIn.requestIdToken()).toEqual({ status: 'cancelled' });
 });
 
-it('reports refused consent as cancelled', async () => {
+test('reports refused consent as cancelled', async () => {
   mockRedirect('error=access_denied');
 
   expect(await googleSignIn.requestIdToken()).toEqual({ status: 'cancelled' });
 });
 
-it('reports a rejected code as failed', async () => {
+test('reports a rejected code as failed', async () => {
   mockRedirect('code=abc');
   mockTokenResponse({ error: 'invalid_grant' });
 

@@ -18,12 +18,12 @@ async function openGun(log: Partial<Log> = {}) {
 }
 
 describe('Gun detail', () => {
-  it('shows the empty state for a gun without strings', async () => {
+  test('shows the empty state for a gun without strings', async () => {
     await openGun();
     expect(screen.getByRole('heading', { name: 'No strings yet' })).toBeOnTheScreen();
   });
 
-  it('lists the best tune before a newer string', async () => {
+  test('lists the best tune before a newer string', async () => {
     const shotStrings = [
       buildShotString({ label: 'Newer', createdAt: TEST_TIME_MS + 1 }),
       buildShotString({ label: 'Marked', isBest: true }),
@@ -34,13 +34,13 @@ describe('Gun detail', () => {
     expect(secondCard).not.toHaveTextContent(/Best tune/);
   });
 
-  it('opens on Sweeps when the gun has only sweeps', async () => {
+  test('opens on Sweeps when the gun has only sweeps', async () => {
     const sweep = buildSweep();
     await openGun({ sweeps: [sweep], shotStrings: buildSweepSteps(sweep, [250, 260]) });
     expect(screen.getByRole('radio', { name: 'Sweeps 1' })).toBeChecked();
   });
 
-  it('says that the gun is gone when it is deleted meanwhile', async () => {
+  test('says that the gun is gone when it is deleted meanwhile', async () => {
     const { store } = await openGun();
     act(() => store.dispatch(deleteGun(TEST_GUN_ID)));
     await advanceTime(0);

@@ -26,21 +26,21 @@ async function enterText(label: string, text: string) {
 }
 
 describe('Gun editor', () => {
-  it('refuses a regulator pressure above the fill pressure', async () => {
+  test('refuses a regulator pressure above the fill pressure', async () => {
     const { press } = await openStoredGun({ gun: buildGun({ fillPressureBar: 200 }) });
     await enterText('Regulator pressure (bar)', '250');
     await press('Save');
     expect(screen.getByText('This is above the fill pressure of 200 bar.')).toBeOnTheScreen();
   });
 
-  it('requires a name and a calibre', async () => {
+  test('requires a name and a calibre', async () => {
     const { press } = await openNewGun();
     await press('Save');
     expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
     expect(screen.getByText('Choose the gun’s calibre.')).toBeOnTheScreen();
   });
 
-  it('adds one gun when Save is pressed twice', async () => {
+  test('adds one gun when Save is pressed twice', async () => {
     const { press, store } = await openNewGun();
     await press(/^Catalogue model/);
     await enterText('Search by maker or model', 'ftp 900');
@@ -54,7 +54,7 @@ describe('Gun editor', () => {
     ]);
   });
 
-  it('uses the search text as the name of a gun that is not in the catalogue', async () => {
+  test('uses the search text as the name of a gun that is not in the catalogue', async () => {
     const { press } = await openNewGun();
     await press(/^Catalogue model/);
     await enterText('Search by maker or model', 'Workshop special');
@@ -62,7 +62,7 @@ describe('Gun editor', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Workshop special');
   });
 
-  it('asks before discarding a catalogue pick', async () => {
+  test('asks before discarding a catalogue pick', async () => {
     const { press } = await openNewGun();
     await press(/^Catalogue model/);
     await press(/^Air Arms FTP 900/);
@@ -70,12 +70,12 @@ describe('Gun editor', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('shows a calibre that is not a choice in its own field', async () => {
+  test('shows a calibre that is not a choice in its own field', async () => {
     await openStoredGun({ gun: buildGun({ calibreMm: 6.5 }) });
     expect(screen.getByLabelText('Exact calibre (mm)')).toHaveDisplayValue('6.5');
   });
 
-  it.each([
+  test.each([
     { shortcut: '12 ft·lb', units: UNIT_PRESETS.metric, expectedJoules: 12 / 0.737562 },
     { shortcut: '7.5 J', units: UNIT_PRESETS.uk, expectedJoules: 7.5 },
   ])('stores exactly $shortcut in the other unit', async ({ shortcut, units, expectedJoules }) => {
@@ -86,7 +86,7 @@ describe('Gun editor', () => {
     expect(getGun()?.energyLimitJoules).toBe(expectedJoules);
   });
 
-  it('stores a limit that is typed over a shortcut', async () => {
+  test('stores a limit that is typed over a shortcut', async () => {
     const { press, getGun } = await openStoredGun({ gun: buildGun({ energyLimitJoules: 20 }) });
     await press('17 J', 'radio');
     await enterText('Energy limit (J)', '16');
@@ -94,14 +94,14 @@ describe('Gun editor', () => {
     expect(getGun()?.energyLimitJoules).toBe(16);
   });
 
-  it('counts a recording string among those that a deletion takes', async () => {
+  test('counts a recording string among those that a deletion takes', async () => {
     const shotStrings = [buildShotString(), buildShotString({ status: 'recording' })];
     const { press } = await openStoredGun({ shotStrings });
     await press('Delete airgun');
     expect(screen.getByText(/Its strings \(2\) and sweeps \(0\)/)).toBeOnTheScreen();
   });
 
-  it('keeps the gun when its deletion is cancelled', async () => {
+  test('keeps the gun when its deletion is cancelled', async () => {
     const { press, getGun } = await openStoredGun({});
     await press('Delete airgun');
     await press('Cancel');

@@ -10,13 +10,13 @@ async function openSettings() {
 }
 
 describe('Settings', () => {
-  it('changes one unit and leaves the other three', async () => {
+  test('changes one unit and leaves the other three', async () => {
     const { press, getSettings } = await openSettings();
     await press('psi', 'radio');
     expect(getSettings().units).toEqual({ ...UNIT_PRESETS.metric, pressure: 'psi' });
   });
 
-  it('selects the four units of a preset', async () => {
+  test('selects the four units of a preset', async () => {
     const { press } = await openSettings();
     await press('UK', 'radio');
     for (const name of ['fps', 'bar', 'gr', 'ft·lb']) {
@@ -24,7 +24,7 @@ describe('Settings', () => {
     }
   });
 
-  it('returns to the language of the phone', async () => {
+  test('returns to the language of the phone', async () => {
     const { press, getSettings } = await openSettings();
     await press(/^Language/);
     await press('English', 'radio');
@@ -34,7 +34,7 @@ describe('Settings', () => {
     expect(getSettings().language).toBeNull();
   });
 
-  it('turns spoken velocity on', async () => {
+  test('turns spoken velocity on', async () => {
     const { press, getSettings } = await openSettings();
     await press(/^Spoken velocity/, 'switch');
     expect(getSettings().isSpeechEnabled).toBe(true);

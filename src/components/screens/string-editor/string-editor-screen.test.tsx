@@ -18,21 +18,21 @@ async function openEditor(overrides: Partial<ShotString>) {
 }
 
 describe('String editor', () => {
-  it('clears a setting whose field is emptied', async () => {
+  test('clears a setting whose field is emptied', async () => {
     const { press, getShotString } = await openEditor({ hammerSetting: '3' });
     fireEvent.changeText(screen.getByLabelText('Hammer setting'), '');
     await press('Save');
     expect(getShotString()?.hammerSetting).toBeNull();
   });
 
-  it('rejects an end pressure above the start pressure', async () => {
+  test('rejects an end pressure above the start pressure', async () => {
     const { press } = await openEditor({ startPressureBar: 200 });
     fireEvent.changeText(screen.getByLabelText('End pressure (bar)'), '210');
     await press('Save');
     expect(screen.getByText('This is above the start pressure of 200 bar.')).toBeOnTheScreen();
   });
 
-  it('refers to the sweep for the settings of a step', async () => {
+  test('refers to the sweep for the settings of a step', async () => {
     await openEditor({ isBest: true, sweepStep: { sweepId: sweep.id, settingValue: 3 } });
     expect(screen.queryByLabelText('Hammer setting')).toBeNull();
     expect(screen.getByText(/changed in the sweep/)).toBeOnTheScreen();

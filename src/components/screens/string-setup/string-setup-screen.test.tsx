@@ -13,7 +13,7 @@ async function openSetup(shotStrings: ShotString[]) {
 }
 
 describe('String set-up', () => {
-  it('starts with the exact set-up of the last string at the third tap', async () => {
+  test('starts with the exact set-up of the last string at the third tap', async () => {
     const setup = { hammerSetting: '3.5', regulatorPressureBar: 125, startPressureBar: 232 };
     const { press, store } = await openSetup([buildShotString(setup)]);
     await press('Start string');
@@ -21,20 +21,20 @@ describe('String set-up', () => {
     expect(selectRecordingShotString(store.getState())).toMatchObject(setup);
   });
 
-  it('keeps recording when a double tap on Start string lands on Finish', async () => {
+  test('keeps recording when a double tap on Start string lands on Finish', async () => {
     const { press, store } = await openSetup([buildShotString()]);
     await press('Start string');
     await press('Finish');
     expect(selectRecordingShotString(store.getState())).toBeDefined();
   });
 
-  it('requires a projectile', async () => {
+  test('requires a projectile', async () => {
     const { press } = await openSetup([]);
     await press('Start string');
     expect(screen.getByText('Choose a pellet or slug.')).toBeOnTheScreen();
   });
 
-  it('offers Resume in place of Start while a string is recording', async () => {
+  test('offers Resume in place of Start while a string is recording', async () => {
     const { press } = await openSetup([buildShotString({ status: 'recording' })]);
     expect(screen.queryByRole('button', { name: 'Start string' })).toBeNull();
     await press('Resume');

@@ -19,7 +19,7 @@ function buildAdvertisement(overrides: Partial<Advertisement>): Advertisement {
 }
 
 describe('identifyDevice', () => {
-  it.each<[string, string, Partial<Advertisement>]>([
+  test.each<[string, string, Partial<Advertisement>]>([
     ['FX Pocket V2', 'signature', { manufacturerData: buildPocketV2Broadcast(5, 892) }],
     [
       'FX Pocket D1',
@@ -34,7 +34,7 @@ describe('identifyDevice', () => {
     expect(identifyDevice(buildAdvertisement(overrides))?.model).toBe(model);
   });
 
-  it('ignores another product', () => {
+  test('ignores another product', () => {
     const overrides = { names: ['Headphones'], manufacturerData: parseHex('59 00 01 02') };
 
     expect(identifyDevice(buildAdvertisement(overrides))).toBeNull();
@@ -42,7 +42,7 @@ describe('identifyDevice', () => {
 });
 
 describe('getDriver', () => {
-  it('names an unsupported model in its error', () => {
+  test('names an unsupported model in its error', () => {
     expect(() => getDriver('FX Radar')).toThrow('received "FX Radar"');
   });
 });
@@ -63,7 +63,7 @@ describe.each([
     parseHex('AA 0A 52 00 00 49 2D 00 00 5D'),
   ],
 ])('%s decoder', (_model, decodeVelocityMps, validPacket) => {
-  it('returns null or a positive finite velocity for arbitrary bytes', () => {
+  test('returns null or a positive finite velocity for arbitrary bytes', () => {
     // A valid prefix of any length takes the input past the header checks.
     const packets = fc
       .tuple(fc.nat(validPacket.length), fc.uint8Array({ maxLength: 24, size: 'max' }))

@@ -2,7 +2,7 @@ import { encodeAscii } from '../../../../test/fake-peripherals';
 import { decodePocketProVelocityMps } from './fx-pocket-pro';
 
 describe('decodePocketProVelocityMps', () => {
-  it.each([
+  test.each([
     ['decimals', '3200.5,1.5,0.013,1\0', 975.5124],
     ['a whole velocity and a negative angle', '900,-12.5,0.000,0\0', 274.32],
     ['an extra field', '900,0.0,0.031,4,17\0', 274.32],
@@ -10,7 +10,7 @@ describe('decodePocketProVelocityMps', () => {
     expect(decodePocketProVelocityMps(encodeAscii(text))).toBeCloseTo(expectedMps, 6);
   });
 
-  it.each([
+  test.each([
     ['an empty message', ''],
     ['a truncated velocity', '90'],
     ['a missing field', '900,1.5,0.013'],

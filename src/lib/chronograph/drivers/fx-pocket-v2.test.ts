@@ -10,7 +10,7 @@ function decodeSequenceNumbers(shotCounters: number[]) {
 }
 
 describe('fxPocketV2Driver', () => {
-  it('decodes the battery level, counter and velocity', () => {
+  test('decodes the battery level, counter and velocity', () => {
     const decode = fxPocketV2Driver.createDecoder();
     decode(buildPocketV2Broadcast(4, 880));
 
@@ -20,7 +20,7 @@ describe('fxPocketV2Driver', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['ignores the shot in the first advertisement', [5], []],
     ['reports a repeated advertisement once', [5, 6, 6, 6], [6]],
     ['keeps a gap in the counter', [5, 6, 9], [6, 9]],
@@ -31,14 +31,14 @@ describe('fxPocketV2Driver', () => {
     expect(decodeSequenceNumbers(shotCounters)).toEqual(expected);
   });
 
-  it('reports no shot when the velocity is zero', () => {
+  test('reports no shot when the velocity is zero', () => {
     const decode = fxPocketV2Driver.createDecoder();
     decode(buildPocketV2Broadcast(5, 892));
 
     expect(decode(buildPocketV2Broadcast(6, 0))?.newShot).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['a truncated packet', '59 00 30 0E 01 00 0C 00 57 65 FD CE 55 00 05 03'],
     ['another company', '4C 00 30 0E 01 00 0C 00 57 65 FD CE 55 00 05 03 7C'],
     ['another device type', '59 00 31 0E 01 00 0C 00 57 65 FD CE 55 00 05 03 7C'],

@@ -2,7 +2,7 @@ import { parseHex } from '../../../../test/fake-peripherals';
 import { decodeTrueBallisticVelocityMps } from './fx-true-ballistic';
 
 describe('decodeTrueBallisticVelocityMps', () => {
-  it.each([
+  test.each([
     ['a frame with a ballistic coefficient', '0B 00 C8 00 3E 00 00 00 05', 318.72],
     ['a frame without one', `0C 00 C8 00 ${'00'.repeat(15)}`, 318.72],
     ['a type 0A frame', `0A 00 C8 00 ${'00'.repeat(16)}`, 318.72],
@@ -11,7 +11,7 @@ describe('decodeTrueBallisticVelocityMps', () => {
     expect(decodeTrueBallisticVelocityMps(parseHex(frame))).toBeCloseTo(expectedMps, 2);
   });
 
-  it.each([
+  test.each([
     ['an empty frame', ''],
     ['an idle frame', '0B 00 00 00 00 00 00 00 00'],
     ['a truncated frame', '0B 00 C8 00 3E 00 00 00'],
