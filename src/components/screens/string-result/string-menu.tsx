@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getShotStringTitle } from '../../../lib/i18n/descriptions';
 import type { ShotString } from '../../../lib/model/shot-string';
 import { deleteShotString } from '../../../lib/store/deletion-thunks';

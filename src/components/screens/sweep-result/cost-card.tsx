@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  roundEstimatedShotsLost,
   type CostRow,
+  roundEstimatedShotsLost,
   type SweepAnalysis,
 } from '../../../lib/analysis/sweep-analysis';
 import type { Localization } from '../../../lib/i18n/localization';

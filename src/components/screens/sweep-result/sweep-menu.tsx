@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { SweepAnalysis } from '../../../lib/analysis/sweep-analysis';
 import { createSweepCsv } from '../../../lib/export/sweep-csv';
 import { getSweepTitle } from '../../../lib/i18n/sweep-descriptions';
