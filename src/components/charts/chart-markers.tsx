@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Line } from 'react-native-svg';
+import { Circle, G, Line, Path } from 'react-native-svg';
 import type { Plot, Point } from '../../lib/charts/plot';
 import { findEnergyLimitY } from '../../lib/charts/shot-chart-geometry';
 import type { ColorToken } from '../../lib/theme/palette';
@@ -7,12 +7,16 @@ import { useAppTheme } from '../hooks/use-app-theme';
 import { useLocalization } from '../hooks/use-localization';
 import { ChartLabel } from './chart-label';
 
+const LABEL_HEIGHT = 18;
+
 interface VerticalMarkerProps {
   plot: Plot;
   x: number;
   color: ColorToken;
   label: string;
   labelEdge?: 'top' | 'bottom';
+  /** The height of a horizontal line whose label this line would otherwise cross. */
+  gapY?: number | null;
 }
 
 /** A dashed vertical line, labelled on whichever side has more room. */
@@ -22,12 +26,17 @@ export function VerticalMarker({
   color,
   label,
   labelEdge = 'bottom',
+  gapY = null,
 }: VerticalMarkerProps): ReactElement {
   const { colors } = useAppTheme();
+  const linePath =
+    gapY === null
+      ? `M${x} 0V${plot.bottom}`
+      : `M${x} 0V${gapY - LABEL_HEIGHT}M${x} ${gapY}V${plot.bottom}`;
   const isLabelLeft = x > (plot.left + plot.right) / 2;
   return (
     <G>
-      <Line x1={x} x2={x} y1={0} y2={plot.bottom} stroke={colors[color]} strokeDasharray="4 3" />
+      <Path d={linePath} stroke={colors[color]} strokeDasharray="4 3" />
       <ChartLabel
         x={isLabelLeft ? x - 6 : x + 6}
         y={labelEdge === 'top' ? plot.top + 2 : plot.bottom - 4}

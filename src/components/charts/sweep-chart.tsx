@@ -109,6 +109,7 @@ function SweepPlot({
             x={kneePoint.x}
             color="tertiary"
             label={t('sweepChart.knee')}
+            gapY={isLimitLabelAtEnd && kneePoint.x > plot.right - LIMIT_LABEL_WIDTH ? limitY : null}
           />
         )}
         <G fill="none" stroke={colors.primary} strokeLinecap="round" strokeLinejoin="round">

@@ -71,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: 4 },
   // A tab grows from the width of its label, so that a long translation still fits.
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
   pill: {

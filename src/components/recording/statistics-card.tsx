@@ -22,7 +22,7 @@ export function StatisticsCard({ shotString }: { shotString: ShotString }): Reac
   const { formatValue, quantities } = formatters;
   const columns = [
     {
-      flex: 4.2,
+      flex: 4.6,
       label: t('statistics.shots'),
       value: formatters.formatNumber(statistics.shotCount),
     },

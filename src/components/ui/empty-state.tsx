@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorToken, createTint } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
+import { useIsCompact } from '../hooks/use-is-compact';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -24,14 +25,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
+  // A small phone has no room for the icon above the actions.
+  const hasRoomForIcon = !useIsCompact() || !children;
   return (
     <View style={styles.container}>
-      {typeof illustration === 'string' ? (
+      {typeof illustration !== 'string' && illustration}
+      {typeof illustration === 'string' && hasRoomForIcon && (
         <View style={[styles.badge, { backgroundColor: createTint(colors[color]) }]}>
           <Icon name={illustration} size={36} color={color} />
         </View>
-      ) : (
-        illustration
       )}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}

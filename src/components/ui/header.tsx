@@ -45,7 +45,7 @@ export function TabHeader({ title, children }: Omit<HeaderProps, 'subtitle'>): R
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: 4, paddingVertical: 4 },
+  header: { minHeight: 60, paddingHorizontal: 4, paddingVertical: 6 },
   tabHeader: { paddingLeft: SCREEN_MARGIN },
   titles: { paddingHorizontal: 4 },
 });

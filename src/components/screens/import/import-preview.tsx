@@ -30,7 +30,7 @@ export function ImportPreview({ shotString, sourceUnit }: ImportPreviewProps): R
         <Row wrap justify="space-between" gap={8}>
           <Statistic label={t('statistics.shots')} value={formatters.formatNumber(shots.length)} />
           <Statistic
-            label={t('shots.excluded')}
+            label={t('import.excludedShots')}
             value={formatters.formatNumber(shots.length - shotCount)}
           />
           <Statistic label={t('import.sourceUnit')} value={UNIT_SYMBOLS[sourceUnit]} />

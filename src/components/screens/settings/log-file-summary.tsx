@@ -4,7 +4,7 @@ import type { MergeResult } from '../../../lib/store/merge-log';
 import { useLocalization } from '../../hooks/use-localization';
 import { Divider } from '../../ui/divider';
 import { Statistic } from '../../ui/figure';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { Caption, Text } from '../../ui/text';
 
 const COLLECTIONS = ['guns', 'shotStrings', 'sweeps', 'userProjectiles'] as const;
@@ -24,7 +24,7 @@ export function LogFileSummary({ result }: { result: MergeResult }): ReactElemen
       {collections.map((collection) => (
         <Fragment key={collection}>
           <Divider />
-          <Row wrap gap={8}>
+          <Column gap={4}>
             <Text role="heading" variant="title" weight="medium">
               {t(`logFile.collections.${collection}`)}
             </Text>
@@ -39,7 +39,7 @@ export function LogFileSummary({ result }: { result: MergeResult }): ReactElemen
                 </View>
               ))}
             </Row>
-          </Row>
+          </Column>
         </Fragment>
       ))}
       {hasSkippedRecords && <Caption>{t('logFile.skippedHint')}</Caption>}
@@ -48,6 +48,6 @@ export function LogFileSummary({ result }: { result: MergeResult }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  counts: { flexShrink: 1, marginLeft: 'auto', columnGap: 12 },
+  counts: { columnGap: 20 },
   count: { minWidth: 72 },
 });
