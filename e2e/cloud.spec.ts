@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildGun, buildShotString } from '../test/builders';
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { fillField, pressButton } from './support/actions';
-import { finishRecording, forceStatus, openProjectile, openTab, signIn } from './support/cloud';
+import { fillField, openTab, pressButton } from './support/actions';
+import { finishRecording, forceStatus, openProjectile, signIn } from './support/cloud';
 import { createRemoteControls } from './support/remote-controls';
 import { expect, test } from './support/test';
 

@@ -6,7 +6,7 @@ import { test } from '../support/screenshot-test';
 
 const LONG_NAME = 'Home-swaged hollow point slug with dish base, batch 2027-01b';
 
-function searchFor(page: Page, query: string): Promise<void> {
+function fillSearchField(page: Page, query: string): Promise<void> {
   return page.getByRole('searchbox').fill(query);
 }
 
@@ -16,7 +16,7 @@ test('catalogue projectiles', async ({ page, openApp, controls, captureScreen, t
   await page.getByRole('tab', { name: t('tabs.catalogue') }).click();
   await captureScreen('catalogue');
   await page.getByRole('radio', { name: '(.22)' }).click();
-  await searchFor(page, 'baracuda');
+  await fillSearchField(page, 'baracuda');
   await captureScreen('catalogue-search');
   await pressButton(page, /^Baracuda Green/);
   await captureScreen('projectile-detail-no-coefficient');
@@ -24,11 +24,11 @@ test('catalogue projectiles', async ({ page, openApp, controls, captureScreen, t
   await captureScreen('projectile-form');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('common.back'));
-  await searchFor(page, 'jsb 18.13');
+  await fillSearchField(page, 'jsb 18.13');
   await pressButton(page, /^Exact Jumbo Heavy/);
   await captureScreen('projectile-detail');
   await pressButton(page, t('common.back'));
-  await searchFor(page, 'swaged');
+  await fillSearchField(page, 'swaged');
   await captureScreen('catalogue-no-match');
 });
 
@@ -53,7 +53,7 @@ test('catalogue guns', async ({ page, openApp, controls, captureScreen, t }) => 
   await page.getByRole('tab', { name: t('tabs.catalogue') }).click();
   await page.getByRole('radio', { name: t('catalogue.guns') }).click();
   await captureScreen('catalogue-guns');
-  await searchFor(page, 'impact m3');
+  await fillSearchField(page, 'impact m3');
   await pressButton(page, /^FX Impact M3/);
   await captureScreen('catalogue-gun');
 });
@@ -70,6 +70,6 @@ test('projectile picker', async ({ page, openApp, captureScreen, t }) => {
   await pressButton(page, t('gunDetail.newString'));
   await openProjectilePicker(page, t);
   await captureScreen('projectile-picker');
-  await searchFor(page, 'unknown');
+  await fillSearchField(page, 'unknown');
   await captureScreen('projectile-picker-no-match');
 });

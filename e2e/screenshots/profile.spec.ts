@@ -1,10 +1,9 @@
 import { buildGun, buildShotString } from '../../test/builders';
-import { pressButton } from '../support/actions';
+import { openTab, pressButton } from '../support/actions';
 import {
   finishRecording,
   forceStatus,
   openProjectile,
-  openTab,
   signIn,
   startSignIn,
 } from '../support/cloud';

@@ -29,3 +29,7 @@ export async function connectChronograph(page: Page, t: TFunction): Promise<void
     })
     .waitFor();
 }
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { pressButton } from './actions';
+import { openTab, pressButton } from './actions';
 import { createRemoteControls } from './remote-controls';
-
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
 
 /** Opens Profile and presses the sign-in button. The default account is new to the server. */
 export async function startSignIn(page: Page, t: TFunction, accountId: string = randomUUID()) {

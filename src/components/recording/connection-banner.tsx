@@ -4,7 +4,7 @@ import { useChronographState } from '../hooks/use-chronograph-state';
 import { useLocalization } from '../hooks/use-localization';
 import { Banner } from '../ui/banner';
 
-/** Visible while the app is trying to get its chronograph back. */
+/** Visible while the connection status is `reconnecting`. */
 export const ConnectionBanner = memo(function ConnectionBanner(): ReactElement | null {
   const navigation = useNavigation();
   const { t } = useLocalization();

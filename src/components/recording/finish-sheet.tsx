@@ -1,11 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import {
-  createFillPressuresCheck,
-  createOptionalPressureSchema,
-} from '../../lib/forms/pressure-schemas';
+import { createFinishFormSchema } from '../../lib/forms/finish-form';
 import { QuantityField } from '../forms/text-field';
 import { useLocalization } from '../hooks/use-localization';
 import { Button } from '../ui/button';
@@ -30,12 +26,8 @@ export function FinishSheet({
 }: FinishSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const schema = z
-    .object({ endPressureBar: createOptionalPressureSchema(localization) })
-    .transform((values) => ({ ...values, startPressureBar }))
-    .superRefine(createFillPressuresCheck(localization));
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createFinishFormSchema(localization, startPressureBar)),
     defaultValues: { endPressureBar: '' },
   });
   return (

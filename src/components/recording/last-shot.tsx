@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { getShotRole } from '../../lib/analysis/shot-role';
 import { analyseShotString } from '../../lib/analysis/shot-string-analysis';
-import { isInRange, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../../lib/model/limits';
+import { isPlausibleVelocity, PLAUSIBLE_VELOCITY_RANGE_MPS } from '../../lib/model/limits';
 import type { Shot, ShotString } from '../../lib/model/shot-string';
 import { CARD_RADIUS } from '../../lib/theme/metrics';
 import { createTint } from '../../lib/theme/palette';
@@ -26,13 +26,13 @@ export function LastShot({
   const { statistics, plateau } = analyseShotString(shotString);
   const role = getShotRole(shot, plateau);
 
-  function getRemark(): string {
+  function getCaptionText(): string {
     if (!shot.excluded) {
       const differenceMps = shot.velocityMps - (statistics.meanMps ?? shot.velocityMps);
       const difference = formatters.formatDifference('velocity', differenceMps);
       return t('recording.fromAverage', { difference });
     }
-    if (isInRange(shot.velocityMps, PLAUSIBLE_VELOCITY_RANGE_MPS)) return t('shots.excluded');
+    if (isPlausibleVelocity(shot.velocityMps)) return t('shots.excluded');
     return t('recording.outOfRange', {
       min: formatters.formatValue('velocity', PLAUSIBLE_VELOCITY_RANGE_MPS.min),
       max: formatters.formatQuantity('velocity', PLAUSIBLE_VELOCITY_RANGE_MPS.max),
@@ -54,7 +54,7 @@ export function LastShot({
         align="center"
         color={role === 'droppedOff' ? 'error' : 'onSurfaceVariant'}
       >
-        {getRemark()}
+        {getCaptionText()}
       </Text>
     </Column>
   );

@@ -6,7 +6,6 @@ import { Sheet } from './sheet';
 export interface SheetAction {
   icon: IconName;
   label: string;
-  description?: string;
   isDestructive?: boolean;
   onPress: () => void;
 }
@@ -29,7 +28,6 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
               key={action.label}
               icon={action.icon}
               title={action.label}
-              description={action.description}
               color={action.isDestructive ? 'error' : undefined}
               onPress={() => {
                 onClose();

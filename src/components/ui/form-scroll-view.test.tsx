@@ -26,13 +26,13 @@ function showKeyboard({ inputY, scrollOffset }: { inputY: number; scrollOffset: 
 
 afterEach(() => jest.clearAllMocks());
 
-it('scrolls an input that the keyboard has hidden into view, with room for its error', () => {
+test('scrolls an input that the keyboard has hidden into view, with room for its error', () => {
   const scrollTo = showKeyboard({ inputY: 500, scrollOffset: 0 });
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 280 });
 });
 
-it('keeps the scroll offset when the focused input is visible', () => {
+test('keeps the scroll offset when the focused input is visible', () => {
   const scrollTo = showKeyboard({ inputY: 500, scrollOffset: 400 });
 
   expect(scrollTo).not.toHaveBeenCalled();

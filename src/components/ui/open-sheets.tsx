@@ -11,7 +11,7 @@ import {
 const OpenSheetCountContext = createContext(0);
 const ChangeOpenSheetCountContext = createContext<Dispatch<1 | -1> | null>(null);
 
-/** Counts the open sheets, so that what lies under or over them can make way. */
+/** Counts the open sheets, for the screens below them and the snackbar above them. */
 export function OpenSheetsProvider({ children }: { children: ReactNode }): ReactElement {
   const [count, changeCount] = useReducer(
     (previous: number, change: 1 | -1) => previous + change,

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { renderInProviders } from '../../../test/render-in-providers';
 import { Sheet } from './sheet';
 
-it('dismisses the keyboard before it mounts its content', () => {
+test('dismisses the keyboard before it mounts its content', () => {
   const events: string[] = [];
   jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => void events.push('dismiss'));
   function Content() {
