@@ -8,6 +8,7 @@ import { ShotList } from '../shots/shot-list';
 import { ShotWarnings } from '../shots/shot-warnings';
 import type { Action } from '../ui/banner';
 import { Button, ButtonRow } from '../ui/button';
+import { Deferred } from '../ui/deferred';
 import { Screen } from '../ui/screen';
 import { ConnectionBanner } from './connection-banner';
 import { ManualEntryPanel } from './manual-entry-panel';
@@ -57,7 +58,7 @@ export function RecordingLayout({
     <Screen
       header={<RecordingHeader title={gun.name} subtitle={subtitle} />}
       footer={
-        <>
+        <Deferred>
           {secondaryButtons}
           <ButtonRow>
             <Button
@@ -68,7 +69,7 @@ export function RecordingLayout({
             />
             {mainButton}
           </ButtonRow>
-        </>
+        </Deferred>
       }
       bottomPanel={
         isKeypadOpen && (

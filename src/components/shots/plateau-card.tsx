@@ -11,6 +11,8 @@ import { Column, Row } from '../ui/stack';
 import { Caption, Text } from '../ui/text';
 import { useToggleExclusion } from './use-toggle-exclusion';
 
+const EXPLANATION_TOPICS = ['plateau', 'dropOff'] as const;
+
 interface PlateauCardProps {
   shotString: ShotString;
   energyLimitJoules: number | null;
@@ -37,7 +39,7 @@ export function PlateauCard({
             <Caption>{t('plateau.noneHint')}</Caption>
           </Column>
         )}
-        <ExplanationButton topics={['plateau', 'dropOff']} />
+        <ExplanationButton topics={EXPLANATION_TOPICS} />
       </Row>
       <ShotChart
         shotString={shotString}

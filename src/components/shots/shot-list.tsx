@@ -1,11 +1,9 @@
 import {
   createContext,
-  memo,
   type ReactElement,
   type ReactNode,
   useCallback,
   useContext,
-  useDeferredValue,
   useMemo,
   useState,
 } from 'react';
@@ -18,6 +16,7 @@ import { useAppSelector } from '../../lib/store/hooks';
 import { selectGun } from '../../lib/store/log-selectors';
 import { CARD_GAP } from '../../lib/theme/metrics';
 import { useLocalization } from '../hooks/use-localization';
+import { Deferred } from '../ui/deferred';
 import { List } from '../ui/list';
 import { LIST_CONTENT_STYLE } from '../ui/screen';
 import { Column } from '../ui/stack';
@@ -40,10 +39,11 @@ const ListHeaderContext = createContext<ReactNode>(null);
  * measure and lay out every row.
  */
 export function ShotList({ shotString, order, children }: ShotListProps): ReactElement {
-  const deferredShotString = useDeferredValue(shotString);
   return (
     <ListHeaderContext value={children}>
-      <ShotRows shotString={deferredShotString} order={order} />
+      <Deferred>
+        <ShotRows shotString={shotString} order={order} />
+      </Deferred>
     </ListHeaderContext>
   );
 }
@@ -56,10 +56,7 @@ function ListHeader(): ReactElement {
   );
 }
 
-const ShotRows = memo(function ShotRows({
-  shotString,
-  order,
-}: Omit<ShotListProps, 'children'>): ReactElement {
+function ShotRows({ shotString, order }: Omit<ShotListProps, 'children'>): ReactElement {
   const { formatters } = useLocalization();
   const toggleExclusion = useToggleExclusion(shotString.id);
   const energyLimitJoules = useAppSelector(
@@ -112,7 +109,7 @@ const ShotRows = memo(function ShotRows({
       )}
     </>
   );
-});
+}
 
 function getShotKey(shot: Shot): string {
   return String(shot.index);

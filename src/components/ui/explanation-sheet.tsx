@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useLocalization } from '../hooks/use-localization';
 import { IconButton } from './icon-button';
 import { Sheet } from './sheet';
@@ -9,7 +9,7 @@ export type ExplanationTopic =
   'standardDeviation' | 'extremeSpread' | 'intervals' | 'plateau' | 'dropOff' | 'knee' | 'airUse';
 
 interface ExplanationSheetProps {
-  topics: ExplanationTopic[];
+  topics: readonly ExplanationTopic[];
   onClose: () => void;
 }
 
@@ -30,10 +30,10 @@ export function ExplanationSheet({ topics, onClose }: ExplanationSheetProps): Re
 }
 
 /** An information button for the corner of a card. Its touch target overlaps the card's padding. */
-export function ExplanationButton({
+export const ExplanationButton = memo(function ExplanationButton({
   topics,
 }: {
-  topics: [ExplanationTopic, ...ExplanationTopic[]];
+  topics: readonly [ExplanationTopic, ...ExplanationTopic[]];
 }): ReactElement {
   const { t } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
@@ -48,4 +48,4 @@ export function ExplanationButton({
       {isOpen && <ExplanationSheet topics={topics} onClose={() => setIsOpen(false)} />}
     </Column>
   );
-}
+});

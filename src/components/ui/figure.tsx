@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorToken } from '../../lib/theme/palette';
 import { Column, Row } from './stack';
 import { Caption, Text } from './text';
@@ -34,7 +34,10 @@ export function Figure({ value, unit, variant = 'statistic', color }: FigureProp
 }
 
 /** A figure below its label. */
-export function Statistic({ label, ...figure }: FigureProps & { label: string }): ReactElement {
+export const Statistic = memo(function Statistic({
+  label,
+  ...figure
+}: FigureProps & { label: string }): ReactElement {
   return (
     <Column
       accessible
@@ -45,4 +48,4 @@ export function Statistic({ label, ...figure }: FigureProps & { label: string })
       <Figure {...figure} />
     </Column>
   );
-}
+});

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorToken } from '../../lib/theme/palette';
 import { useAppTheme } from '../hooks/use-app-theme';
 
@@ -15,7 +15,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 24, color = 'onSurface' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'onSurface',
+}: IconProps): ReactElement {
   const { colors } = useAppTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
